@@ -1,0 +1,18 @@
+import { mergeText } from './mergeText.js';
+
+test.each([
+  ['different paragraphs', 'a\n\nb', 'A\n\nb', 'a\n\nB', 'A\n\nB'],
+  ['adjacent lines', 'a\nb', 'A\nb', 'a\nB', 'A\nB'],
+  ['lines appended on both sides', 'a', 'a\nc', 'a\nb', 'a\nb\nc'],
+  ['text typed into an empty field on both sides', '', 'b', 'a', 'a\nb'],
+  ['a deletion and a distant edit', 'a\nb\nc', 'b\nc', 'a\nb\nC', 'b\nC'],
+  ['the same edit on both sides', 'a', 'A', 'A', 'A'],
+])('merges %s without a conflict', (_, baseText, preferredText, otherText, text) => {
+  expect(mergeText({ baseText, preferredText, otherText })).toEqual({ text, hasConflict: false });
+});
+
+test('a conflict keeps the preferred line and the other edits of both sides', () => {
+  const result = mergeText({ baseText: 'a\n\nb', preferredText: 'x\n\nb', otherText: 'y\n\nB' });
+
+  expect(result).toEqual({ text: 'x\n\nB', hasConflict: true });
+});

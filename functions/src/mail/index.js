@@ -1,0 +1,23 @@
+import { forEachDocument } from '../jobs/forEachDocument.js';
+import { deliverMail } from './deliverMail.js';
+
+export const mailFeature = {
+  triggers: {
+    sendQueuedMail: {
+      event: 'created',
+      document: 'mailQueue/{mailId}',
+      handle: (context, event) => deliverMail(context, event.data.ref),
+    },
+  },
+  jobs: {
+    retryQueuedMail: {
+      intervalMinutes: 1,
+      run(context) {
+        const dueMail = context.db
+          .collection('mailQueue')
+          .where('runAt', '<=', context.clock.now());
+        return forEachDocument(dueMail, (snapshot) => deliverMail(context, snapshot.ref));
+      },
+    },
+  },
+};

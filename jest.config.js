@@ -1,0 +1,76 @@
+const ESM_PACKAGES = [
+  'firebase',
+  '@firebase',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+  'make-plural',
+  'node-diff3',
+  'uuid',
+];
+const APP_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'react-error-boundary',
+  '@hookform',
+  'markdown-it',
+];
+
+/** Tests that render components run on the iOS and Android presets. All others run in Node. */
+const APP_TEST_DIRECTORIES = ['tests/acceptance', 'tests/screens', 'src/components', 'src/hooks'];
+
+const commonOptions = { modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'] };
+
+const nodeProject = {
+  ...commonOptions,
+  displayName: 'node',
+  testMatch: ['<rootDir>/**/*.test.js'],
+  testPathIgnorePatterns: [
+    '/node_modules/',
+    '<rootDir>/tests/integration/',
+    ...APP_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+  ],
+  transform: {
+    '\\.m?js$': [
+      'babel-jest',
+      {
+        configFile: false,
+        plugins: [
+          '@babel/plugin-transform-export-namespace-from',
+          '@babel/plugin-transform-dynamic-import',
+          '@babel/plugin-transform-modules-commonjs',
+        ],
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!.*\\.mjs$)`],
+};
+
+function createAppProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    ...commonOptions,
+    displayName: platform,
+    testEnvironment: '<rootDir>/tests/support/app/NetworkEnvironment.js',
+    testMatch: APP_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${[...ESM_PACKAGES, ...APP_PACKAGES].join('|')}))`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/app/setup.js'],
+  };
+}
+
+module.exports = {
+  projects: [nodeProject, createAppProject('ios'), createAppProject('android')],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '1500MB',
+};
