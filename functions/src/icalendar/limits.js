@@ -1,0 +1,33 @@
+const MAX_FEED_LENGTH = 20 * 1024 * 1024;
+const MAX_OCCURRENCE_COUNT = 50_000;
+
+/**
+ * The time limit. It counts steps (one step is one day or time tested against a rule) instead of
+ * milliseconds, so that a feed gets the same result on a busy server as on an idle one.
+ */
+const MAX_STEP_COUNT = 10_000_000;
+
+export const createCalendarError = (code, message) => Object.assign(new Error(message), { code });
+
+export function assertFeedLength(length) {
+  if (length <= MAX_FEED_LENGTH) return;
+  throw createCalendarError('feed_too_large', `Feed length ${length} exceeds ${MAX_FEED_LENGTH}`);
+}
+
+export function assertOccurrenceCount(occurrenceCount) {
+  if (occurrenceCount <= MAX_OCCURRENCE_COUNT) return;
+  throw createCalendarError(
+    'too_many_occurrences',
+    `Feed has more than ${MAX_OCCURRENCE_COUNT} occurrences in the window`,
+  );
+}
+
+/** Returns `countSteps(stepCount)`, which throws once the total exceeds the limit. */
+export function createStepCounter() {
+  let totalStepCount = 0;
+  return (stepCount) => {
+    totalStepCount += stepCount;
+    if (totalStepCount <= MAX_STEP_COUNT) return;
+    throw createCalendarError('feed_too_complex', `Expansion exceeds ${MAX_STEP_COUNT} steps`);
+  };
+}
