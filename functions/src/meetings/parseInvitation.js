@@ -1,0 +1,49 @@
+import { createCalendarError } from '../icalendar/limits.js';
+import { readInvitation } from './invitationParsing/readInvitation.js';
+
+const MAX_FILE_BYTE_COUNT = 20 * 1024 * 1024;
+
+/** The content decides before the name, because mail and chat apps rename attachments. */
+function isCalendarFile(buffer, fileName) {
+  const head = buffer.toString('utf8', 0, 1024).trimStart();
+  if (/^BEGIN:V/i.test(head)) return true;
+  return /\.ics$/i.test(fileName) && !/^(From|MIME-Version|Received):/im.test(head);
+}
+
+async function parseFile(buffer, { fileName, timeZone }) {
+  if (isCalendarFile(buffer, fileName)) return readInvitation({ content: buffer }, timeZone);
+  const { readEmail } = await import('./invitationParsing/readEmail.js');
+  const { calendarParts, title, body } = await readEmail(buffer);
+  if (calendarParts.length === 0) return { draft: true, title, body };
+
+  // Mailers attach the same invitation in several forms. The first readable one is the meeting.
+  const errors = [];
+  for (const calendarPart of calendarParts) {
+    try {
+      return readInvitation(calendarPart, timeZone);
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  throw errors[0];
+}
+
+/**
+ * Reads an .ics or .eml file. Returns the result of `readInvitation`, or `{ draft: true, title,
+ * body }` for an email with no calendar part. Floating times are read in `timeZone`.
+ *
+ * Throws an error whose `code` is `file_too_large` or `unreadable_invitation`.
+ */
+export async function parseInvitation(buffer, { fileName, timeZone }) {
+  if (buffer.length > MAX_FILE_BYTE_COUNT) {
+    throw createCalendarError(
+      'file_too_large',
+      `File size ${buffer.length} exceeds ${MAX_FILE_BYTE_COUNT} bytes`,
+    );
+  }
+  try {
+    return await parseFile(buffer, { fileName, timeZone });
+  } catch (error) {
+    throw createCalendarError('unreadable_invitation', `Invalid invitation: ${error.message}`);
+  }
+}
