@@ -39,6 +39,10 @@ function getUntilMs({ until }, start) {
 export function createRecurrenceSet(event, countSteps) {
   const { start, rules, exclusionRules, additionalDates, excludedDates } = event;
   const excludedIds = new Set(excludedDates.map((date) => getEpochMs(alignToSeries(date, start))));
+  // A floating series has no UTC offset, so an EXDATE with one also matches by wall-clock time.
+  if (event.isFloating) {
+    for (const { wallMs } of excludedDates) excludedIds.add(start.zone.toEpochMs(wallMs));
+  }
   const excludedDays = new Set(
     excludedDates.filter(({ isDate }) => isDate).map(({ wallMs }) => wallMs),
   );

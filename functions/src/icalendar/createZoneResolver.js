@@ -1,10 +1,10 @@
 import { WINDOWS_TO_IANA_MAP } from 'windows-iana';
+import { STEP_COSTS } from './limits.js';
 import { getText } from './parseCalendar.js';
 import { parseUtcOffset } from './values.js';
 import { createDefinedZone, createFixedZone, createIanaZone } from './zones.js';
 
 const MAX_TZID_LENGTH = 200;
-const RESOLUTION_STEP_COUNT = 2000;
 
 const IANA_NAMES_BY_WINDOWS_NAME = new Map(
   WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === '001').map(
@@ -73,13 +73,17 @@ export function createZoneResolver(timeZoneComponents, countSteps) {
   const zonesByTzid = new Map();
 
   function findZone(tzid) {
-    countSteps(RESOLUTION_STEP_COUNT);
+    countSteps(STEP_COSTS.zoneLookup);
     if (tzid.length > MAX_TZID_LENGTH) return null;
     const standardName = findStandardName(tzid);
-    if (standardName) return createIanaZone(standardName);
     const component = componentsByTzid.get(tzid);
+    // TZID is case-sensitive: `Europe/lisbon` may define other rules than `Europe/Lisbon`.
+    const differsInCase =
+      standardName !== tzid && standardName?.toLowerCase() === tzid.toLowerCase();
+    if (standardName && !(component && differsInCase)) return createIanaZone(standardName);
     const definedZone =
-      component && createDefinedZone(component, { name: inferIanaName(tzid), countSteps });
+      component &&
+      createDefinedZone(component, { name: standardName ? null : inferIanaName(tzid), countSteps });
     return definedZone ?? inferZone(tzid);
   }
 

@@ -3,6 +3,7 @@
  * does not terminate on a rule that never matches. This one visits only the periods in a range.
  */
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/durations.js';
+import { STEP_COSTS } from './limits.js';
 import { floorToWeek, listRuleDays } from './listRuleDays.js';
 import { floorToDay, toWallDateMs } from './values.js';
 
@@ -63,6 +64,7 @@ function createPeriods({ frequency, weekStart }) {
 function createPeriodExpander(rule, startMs, countSteps) {
   const periodMs = PERIOD_MS_BY_FREQUENCY[rule.frequency] ?? Infinity;
   const filterParts = TIME_PARTS.filter((part) => part.unitMs >= periodMs && rule[part.field]);
+  const setPositions = rule.setPositions && new Set(rule.setPositions);
   let offsetsMs = [0];
   for (const part of TIME_PARTS.filter(({ unitMs }) => unitMs < periodMs)) {
     const values = rule[part.field] ?? [getTimePart(startMs, part)];
@@ -71,6 +73,7 @@ function createPeriodExpander(rule, startMs, countSteps) {
   countSteps(offsetsMs.length);
 
   return (periodStartMs, periodEndMs) => {
+    countSteps(STEP_COSTS.period);
     const firstDayMs = floorToDay(periodStartMs);
     const days = listRuleDays(rule, firstDayMs, periodEndMs, countSteps);
     if (filterParts.some((part) => !rule[part.field].includes(getTimePart(periodStartMs, part)))) {
@@ -81,10 +84,9 @@ function createPeriodExpander(rule, startMs, countSteps) {
     for (const dayMs of days) {
       for (const offsetMs of offsetsMs) times.push(dayMs + periodStartMs - firstDayMs + offsetMs);
     }
-    if (!rule.setPositions) return times;
+    if (!setPositions) return times;
     return times.filter(
-      (_, index) =>
-        rule.setPositions.includes(index + 1) || rule.setPositions.includes(index - times.length),
+      (_, index) => setPositions.has(index + 1) || setPositions.has(index - times.length),
     );
   };
 }
@@ -108,7 +110,10 @@ export function* expandRecurrenceRule(rule, { startMs, fromMs, toMs, countSteps 
     for (const wallMs of expandPeriod(getStartMs(index), getStartMs(index + 1))) {
       if (wallMs < startMs) continue;
       if (wallMs > toMs) return;
-      if (wallMs >= fromMs) yield wallMs;
+      if (wallMs >= fromMs) {
+        countSteps(STEP_COSTS.occurrence);
+        yield wallMs;
+      }
       remainingCount -= 1;
       if (remainingCount === 0) return;
     }

@@ -7,6 +7,9 @@ const MAX_OCCURRENCE_COUNT = 50_000;
  */
 const MAX_STEP_COUNT = 10_000_000;
 
+/** The cost of other operations, in steps. */
+export const STEP_COSTS = { period: 4, occurrence: 10, zoneLookup: 2000, transitionScan: 0.05 };
+
 export const createCalendarError = (code, message) => Object.assign(new Error(message), { code });
 
 export function assertFeedLength(length) {

@@ -23,6 +23,12 @@ function matchesOrdinal(ordinals, date, [startMs, endMs], unitDayCount) {
   );
 }
 
+/** `monthDays` is sorted, and only a negative one needs the length of the month. */
+const matchesMonthDay = ({ monthDays }, date) =>
+  monthDays[0] > 0
+    ? monthDays.includes(date.getUTCDate())
+    : matchesOrdinal(monthDays, date, getMonthRange(date), 1);
+
 function matchesWeekday({ frequency, months, weekdays }, date) {
   return weekdays.some(({ weekday, ordinal }) => {
     if (weekday !== date.getUTCDay()) return false;
@@ -40,7 +46,7 @@ function matchesWeekNumber({ weekNumbers, weekStart }, date) {
 
 const matchesDay = (rule, date) =>
   (!rule.weekdays || matchesWeekday(rule, date)) &&
-  (!rule.monthDays || matchesOrdinal(rule.monthDays, date, getMonthRange(date), 1)) &&
+  (!rule.monthDays || matchesMonthDay(rule, date)) &&
   (!rule.yearDays || matchesOrdinal(rule.yearDays, date, getYearRange(date), 1)) &&
   (!rule.weekNumbers || matchesWeekNumber(rule, date));
 

@@ -7,7 +7,7 @@ import { appendToGroup } from './appendToGroup.js';
 import { createCalendarError } from './limits.js';
 
 /** Declares no value types, so ical.js returns each value as it is written. */
-const RAW_DESIGN_SET = { property: {}, param: {}, value: {} };
+const RAW_DESIGN_SET = { property: {}, param: ICAL.design.icalendar.param, value: {} };
 
 /** These never nest, so one that lacks its END line ends where the next begins. */
 const TOP_LEVEL_COMPONENT_NAMES = ['VEVENT', 'VTODO', 'VJOURNAL', 'VFREEBUSY', 'VTIMEZONE'];

@@ -3,7 +3,7 @@
  * a floating time. A date-only value is in UTC, so that it never moves.
  */
 import { toInstant } from '../../domain/dates.js';
-import { DAY_MS } from '../../domain/durations.js';
+import { DAY_MS, MINUTE_MS } from '../../domain/durations.js';
 import { getText, listProperties, unescapeText } from './parseCalendar.js';
 import { parseRecurrenceRule } from './parseRecurrenceRule.js';
 import { floorToDay, parseDateTime, parseDuration } from './values.js';
@@ -42,6 +42,14 @@ function listDateValues(component, name, resolveZone) {
 const listRules = (component, name) =>
   listProperties(component, name).flatMap(({ value }) => parseRecurrenceRule(value) ?? []);
 
+/** A date-only `start` is a midnight if `end` is a time of day other than 00:00 or 23:59. */
+function matchStartToEnd(start, end) {
+  if (!start?.isDate || !end) return start;
+  const timeMs = end.wallMs - floorToDay(end.wallMs);
+  if (timeMs === 0 || timeMs >= DAY_MS - MINUTE_MS) return start;
+  return { ...start, isDate: false, zone: end.zone };
+}
+
 /** Returns the duration from `start` to `end`, or else `duration`, or else the RFC 5545 default. */
 export function resolveDuration(start, { end, duration }) {
   if (start.isDate) {
@@ -77,8 +85,8 @@ export const formatInterval = ({ allDay, startMs, endMs }) => ({
 export function readEvent(component, { resolveZone, floatingZone }) {
   const listValues = (name) => listDateValues(component, name, resolveZone);
   const [recurrenceId = null] = listValues('RECURRENCE-ID');
-  const [startValue = recurrenceId] = listValues('DTSTART');
   const [end] = listValues('DTEND');
+  const startValue = matchStartToEnd(listValues('DTSTART')[0] ?? recurrenceId, end);
   const start = startValue && applyDefaultZone(startValue, floatingZone);
   const duration = parseDuration(getText(component, 'DURATION') ?? '');
   const range = listProperties(component, 'RECURRENCE-ID')[0]?.parameters.range;
@@ -89,6 +97,7 @@ export function readEvent(component, { resolveZone, floatingZone }) {
     sequence: Number.parseInt(getText(component, 'SEQUENCE'), 10) || 0,
     isCancelled: /^CANCELL?ED$/i.test(getText(component, 'STATUS')),
     start,
+    isFloating: startValue?.zone === null,
     duration: start && resolveDuration(start, { end, duration }),
     timeZone: startValue && !startValue.isDate ? (startValue.zone?.name ?? null) : null,
     recurrenceId,

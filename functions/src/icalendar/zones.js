@@ -2,12 +2,12 @@
 import { tzOffset } from '@date-fns/tz';
 import { DAY_MS, MINUTE_MS } from '../../domain/durations.js';
 import { expandRecurrenceRule } from './expandRecurrenceRule.js';
+import { STEP_COSTS } from './limits.js';
 import { getText, listProperties } from './parseCalendar.js';
 import { parseRecurrenceRule } from './parseRecurrenceRule.js';
 import { floorToDay, parseDateTime, parseUtcOffset } from './values.js';
 
 const TRANSITION_LOOKAHEAD_MS = 50 * 365 * DAY_MS;
-const TRANSITION_SCAN_STEP_COUNT = 0.05;
 
 function createZone(name, computeOffsetMs) {
   const offsetsByMidnight = new Map();
@@ -92,7 +92,7 @@ export function createDefinedZone(component, { name, countSteps }) {
         .sort((first, second) => first.epochMs - second.epochMs);
     }
     const index = transitions.findLastIndex((transition) => transition.epochMs <= epochMs);
-    countSteps((transitions.length - index) * TRANSITION_SCAN_STEP_COUNT);
+    countSteps((transitions.length - index) * STEP_COSTS.transitionScan);
     return index >= 0 ? transitions[index].offsetToMs : transitions[0].offsetFromMs;
   });
 }

@@ -23,8 +23,8 @@ function findEmail({ value, parameters }) {
   return [value, parameters.email ?? '']
     .map((address) =>
       address
-        .replace(/^(mailto:)+/i, '')
-        .replace(/[<>]/g, '')
+        .replace(/^.*mailto:/i, '')
+        .replace(/[<>"]/g, '')
         .trim()
         .toLowerCase(),
     )
