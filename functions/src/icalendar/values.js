@@ -14,7 +14,7 @@ export const floorToDay = (wallMs) => Math.floor(wallMs / DAY_MS) * DAY_MS;
 export const toWallDateMs = (year, monthIndex, day) =>
   new Date(0).setUTCFullYear(year, monthIndex, day);
 
-export const toTimeMs = (hours = 0, minutes = 0, seconds = 0) =>
+const toTimeMs = (hours = 0, minutes = 0, seconds = 0) =>
   hours * HOUR_MS + minutes * MINUTE_MS + seconds * SECOND_MS;
 
 /** Returns `{ wallMs, isDate, isUtc }`, or null if `text` is not a valid DATE or DATE-TIME. */
