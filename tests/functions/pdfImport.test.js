@@ -53,11 +53,19 @@ test('a sentence that a page break divides stays on its first slide', async () =
 
 test('larger text and a bold line become headings', async () => {
   const page = [
-    { text: 'Plan', y: 100, size: 20 },
+    { text: '1. Plan', y: 100, size: 20 },
     { text: 'Costes', y: 140, isBold: true },
     { text: `${LONG_LINE} Lisboa.`, y: 154 },
   ];
-  expect(await convertPages(page)).toBe(`# Plan\n\n## Costes\n\n${LONG_LINE} Lisboa.`);
+  expect(await convertPages(page)).toBe(`# 1. Plan\n\n## Costes\n\n${LONG_LINE} Lisboa.`);
+});
+
+test('a sentence slightly larger than the body text stays speaker text', async () => {
+  const page = [
+    { text: 'Buenos días.', y: 100, size: 13 },
+    { text: LONG_LINE, y: 140 },
+  ];
+  expect(await convertPages(page)).toBe(`Buenos días.\n\n${LONG_LINE}`);
 });
 
 test('lists keep their numbers, nesting and wrapped lines', async () => {

@@ -15,9 +15,6 @@ import { exportScript } from '../../functions/src/scripts/exportScript.js';
 jest.mock('pptxgenjs', () =>
   require('../support/documents/requireNatively.js').requireNatively('pptxgenjs'),
 );
-jest.mock('write-excel-file/node', () =>
-  require('../support/documents/requireNatively.js').requireNatively('write-excel-file/node'),
-);
 
 const TITLE = 'Lisboa & Oporto';
 const SPEAKER_TEXTS = ['Buenos días, Łukasz & <Dvořák>.', '=1+1', 'Solo texto. Nada más.'];

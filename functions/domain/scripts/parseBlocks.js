@@ -9,6 +9,12 @@ const STYLE_BY_TAG = { strong: 'bold', em: 'italic', s: 'strike' };
 export const replaceControlCharacters = (text) =>
   text.replace(/[\0-\x08\v\f\x0e-\x1f\ufffe\uffff]/g, ' ');
 
+/** Pasted text can have a no-break space after `#` or `-`, where Markdown requires a plain one. */
+const normalizeMarkerSpaces = (source) =>
+  source.replace(/^(?:[ \u00a0>]|(?:#+|[-*+]|\d+[.)])(?=\s))+/gm, (markers) =>
+    markers.replace(/\u00a0/g, ' '),
+  );
+
 export const getPlainText = (runs) => runs.map((run) => run.text).join('');
 
 function parseRuns(inlineTokens) {
@@ -52,7 +58,7 @@ export function parseBlocks(source) {
   const blocks = [];
   const openLists = [];
   let quoteDepth = 0;
-  const tokens = parser.parse(replaceControlCharacters(source), {});
+  const tokens = parser.parse(replaceControlCharacters(normalizeMarkerSpaces(source)), {});
 
   function addInline(runs, parentToken) {
     const list = openLists.at(-1);

@@ -7,6 +7,7 @@ describe('splitting', () => {
   test.each([
     ['directly below a paragraph', 'One\n---\nTwo'],
     ['with CRLF line ends', 'One\r\n---\r\nTwo\r\n'],
+    ['with CR line ends', 'One\r---\rTwo'],
     ['with spaces around it', 'One\n --- \nTwo'],
     ['as iOS Smart Punctuation types it', 'One\n—-\nTwo'],
     ['repeated, first and last', '---\nOne\n---\n\n---\nTwo\n---'],
@@ -69,6 +70,11 @@ describe('content and speaker text', () => {
       { type: 'sentence', runs: [{ text: expected }] },
     ]);
   });
+});
+
+test('a no-break space after a marker counts as a space, and stays elsewhere', () => {
+  const [slide] = parseSlides('#\u00a0Plan\n-\u00a05\u00a0€');
+  expect(slide).toMatchObject({ title: 'Plan', contentText: '• 5\u00a0€' });
 });
 
 describe('speaking time', () => {

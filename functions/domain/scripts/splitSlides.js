@@ -20,7 +20,7 @@ export function splitSlides(markdown) {
     if (source) slides.push({ offset, source: source.trimEnd() });
   }
 
-  for (const line of markdown.split('\n')) {
+  for (const line of markdown.split(/[\r\n]/)) {
     if (openingFence) {
       if (isClosingFence(line, openingFence)) openingFence = null;
     } else if (SEPARATOR_PATTERN.test(line)) {

@@ -1,2 +1,2 @@
-/** Loads a package outside Jest's module system, which cannot run its ES module dependencies. */
+/** Loads a package outside Jest's module system, which cannot run a package's own `import()`. */
 export const requireNatively = process.getBuiltinModule('node:module').createRequire(__filename);

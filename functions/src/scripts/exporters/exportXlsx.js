@@ -1,4 +1,4 @@
-import writeExcelFile from 'write-excel-file/node';
+import writeExcelFile from 'write-excel-file/universal-single-thread';
 import { LABELS_BY_LOCALE } from '../../../domain/scripts/documentLabels.js';
 import { COLORS } from '../../../domain/scripts/slideLayout.js';
 
@@ -12,6 +12,8 @@ const COLUMNS = [
 // Excel refuses a cell above 32,767 UTF-16 code units, and a code point takes up to two.
 const MAX_CELL_LENGTH = 32_767;
 const CELL_CHUNK_PATTERN = /[^]{1,16000}/gu;
+const LINE_HEIGHT = 15;
+const MAX_ROW_HEIGHT = 409;
 
 const CELL_STYLE = { wrap: true, align: 'left', alignVertical: 'top' };
 const HEADER_STYLE = {
@@ -28,21 +30,31 @@ const createTextCell = (value) => ({ ...CELL_STYLE, type: String, format: '@', v
 const splitCellText = (text) =>
   text.length > MAX_CELL_LENGTH ? text.match(CELL_CHUNK_PATTERN) : [text];
 
+/** LibreOffice does not fit these rows to their wrapped text on load. `width` is in characters. */
+function estimateRowHeight(texts) {
+  const lineCounts = texts.map((text, index) => {
+    const { width } = COLUMNS[index + 1];
+    return text.split('\n').reduce((sum, line) => sum + Math.ceil((line.length + 1) / width), 0);
+  });
+  return Math.min((Math.max(...lineCounts) + 0.5) * LINE_HEIGHT, MAX_ROW_HEIGHT);
+}
+
 /** Text too long for its cell continues in cells after the last column. */
 function createRow(slide, slideIndex) {
-  const texts = [slide.title, slide.contentText, slide.speakerText].map(splitCellText);
+  const texts = [slide.title, slide.contentText, slide.speakerText];
+  const chunksByCell = texts.map(splitCellText);
   return [
-    createNumberCell(slideIndex + 1),
-    ...texts.map((chunks) => createTextCell(chunks[0])),
+    { ...createNumberCell(slideIndex + 1), height: estimateRowHeight(texts) },
+    ...chunksByCell.map((chunks) => createTextCell(chunks[0])),
     createNumberCell(slide.seconds),
-    ...texts.flatMap((chunks) => chunks.slice(1)).map(createTextCell),
+    ...chunksByCell.flatMap((chunks) => chunks.slice(1)).map(createTextCell),
   ];
 }
 
-export function exportXlsx(slides, { locale }) {
+export async function exportXlsx(slides, { locale }) {
   const labels = LABELS_BY_LOCALE[locale];
   const headerRow = COLUMNS.map(({ label }) => ({ ...HEADER_STYLE, value: labels[label] }));
-  return writeExcelFile(
+  const blob = await writeExcelFile(
     [headerRow, ...slides.map(createRow)],
     {
       sheet: labels.slides,
@@ -51,5 +63,6 @@ export function exportXlsx(slides, { locale }) {
       orientation: 'landscape',
     },
     { fontFamily: 'Arial', fontSize: 11 },
-  ).toBuffer();
+  ).toBlob();
+  return Buffer.from(await blob.arrayBuffer());
 }

@@ -1,5 +1,10 @@
 import TurndownService from 'turndown';
-import { collapseWhitespace, escapeMarkdown, formatTable } from './formatMarkdown.js';
+import {
+  collapseWhitespace,
+  escapeMarkdown,
+  formatHeading,
+  formatTable,
+} from './formatMarkdown.js';
 
 const HEADING_LEVELS = [1, 2, 3, 4, 5, 6];
 const HEADING_TAGS = HEADING_LEVELS.map((level) => `h${level}`);
@@ -92,12 +97,12 @@ export function convertHtmlToMarkdown(html) {
   const markdownByCell = new Map();
   const itemCountByList = new Map();
 
-  function formatHeading(content, node) {
+  function formatHeadingElement(content, node) {
     const text = collapseWhitespace(content);
     if (!text || isInTable(node)) return formatBlock(text);
     const level = Number(node.nodeName[1]);
     const separator = level <= slideHeadingLevel ? '---\n\n' : '';
-    return formatBlock(`${separator}${'#'.repeat(level)} ${text}`);
+    return formatBlock(separator + formatHeading(level, text));
   }
 
   function recordCell(content, node) {
@@ -114,7 +119,7 @@ export function convertHtmlToMarkdown(html) {
   const service = new TurndownService();
   service.escape = escapeMarkdown;
   const rules = [
-    [HEADING_TAGS, formatHeading],
+    [HEADING_TAGS, formatHeadingElement],
     ['header', formatSlideCaption],
     ['hr', () => formatBlock(hasSlideCaptions ? '' : '---')],
     ['br', () => '\n'],

@@ -1,5 +1,10 @@
 import { joinSlides } from '../../../domain/scripts/splitSlides.js';
-import { collapseWhitespace, escapeMarkdown, formatTable } from './formatMarkdown.js';
+import {
+  collapseWhitespace,
+  escapeMarkdown,
+  formatHeading,
+  formatTable,
+} from './formatMarkdown.js';
 import { groupBlocks } from './pdfBlocks.js';
 import { findBodyFont, LIST_MARKER_PATTERN, mergePhrases, removeRunningText } from './pdfLines.js';
 import { readPdfPages } from './readPdfPages.js';
@@ -52,7 +57,7 @@ function formatPage(blocks, { headingSizes, compoundWords }) {
     if (type === 'item') return formatItem(text, lines[0], listIndents);
     if (type === 'paragraph') return formatText(text);
     const level = Math.min(headingSizes.indexOf(lines[0].fontSize) + 1, MAX_HEADING_LEVEL);
-    return `${'#'.repeat(level)} ${formatText(text)}`;
+    return formatHeading(level, formatText(text));
   }
 
   return blocks

@@ -8,6 +8,10 @@ export function escapeMarkdown(text) {
 
 export const collapseWhitespace = (text) => text.replace(/\s+/g, ' ').trim();
 
+/** A leading number needs no escape in a heading. */
+export const formatHeading = (level, markdown) =>
+  `${'#'.repeat(level)} ${markdown.replace(/^(\d+)\\(?=[.)])/, '$1')}`;
+
 /** Formats `rows` of Markdown cells as a table whose header is the first row. */
 export function formatTable(rows) {
   const columnCount = rows.reduce((max, row) => Math.max(max, row.length), 0);

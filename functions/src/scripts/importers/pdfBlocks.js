@@ -3,6 +3,7 @@ import { findTables } from './pdfTables.js';
 
 const SENTENCE_END_PATTERN = /[.:!?…]["'”’»)]?$/;
 const HEADING_SIZE_RATIO = 1.08;
+const SENTENCE_HEADING_SIZE_RATIO = 1.5;
 const MAX_HEADING_LENGTH = 160;
 const MAX_BODY_SIZE_HEADING_LENGTH = 80;
 const MIN_WRAPPED_LINE_LENGTH = 35;
@@ -72,6 +73,8 @@ function isHeading({ type, lines }, body) {
   const [{ text, fontSize, fontName }] = lines;
   const length = lines.reduce((sum, line) => sum + line.text.length, 0);
   if (type === 'item' && !/^\d/.test(text)) return false;
+  const isSentence = lines.at(-1).text.endsWith('.');
+  if (isSentence && fontSize < body.fontSize * SENTENCE_HEADING_SIZE_RATIO) return false;
   if (fontSize >= body.fontSize * HEADING_SIZE_RATIO) return length <= MAX_HEADING_LENGTH;
   return (
     type === 'paragraph' &&
