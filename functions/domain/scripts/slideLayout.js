@@ -10,7 +10,7 @@ export const CONTENT_HEIGHT = SLIDE_HEIGHT - 2 * SLIDE_MARGIN_Y;
 export const LINE_HEIGHT_EM = 1.25;
 export const BLOCK_GAP_EM = 0.45;
 export const INDENT_EM = 1.1;
-export const NUMBER_INDENT_EM = 1.9;
+const NUMBER_INDENT_EM = 1.9;
 export const CELL_PADDING_EM = 0.35;
 
 /** Font size of each block type relative to the slide's base font size. */
