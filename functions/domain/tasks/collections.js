@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { addDays } from '../dates.js';
 import { dateOrInstantSchema, idSchema, titleSchema } from '../fields.js';
+import { recurrenceRuleSchema } from '../recurrence/rule.js';
 import { defineCollection } from '../sync/defineCollection.js';
 
 /** The Inbox has no document, so it exists for every member on every device. */
@@ -39,9 +40,14 @@ export const TASK_COLLECTIONS = {
       priority: z.enum(TASK_PRIORITIES).default(DEFAULT_PRIORITY),
       tags: z.array(tagSchema).max(MAX_TAG_COUNT).default([]),
       dueAt: dateOrInstantSchema.nullable().default(null),
+      recurrenceRule: recurrenceRuleSchema.nullable().default(null),
+      // The first date of the series: a monthly task from 31 January returns to the 31st in March.
+      recurrenceStartDate: z.iso.date().nullable().default(null),
+      sourceMeetingId: idSchema.nullable().default(null),
+      sourceActionItemId: idSchema.nullable().default(null),
     },
     textFields: ['description'],
-    parent: { collection: 'projects', field: 'projectId' },
+    parent: { collection: 'projects', field: 'projectId', fallbackId: INBOX_PROJECT_ID },
     getHomeQuery: ({ today }) => ({
       filters: [['dueAt', '<', addDays(today, 2)]],
       orderBy: ['dueAt', 'desc'],

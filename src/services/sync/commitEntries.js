@@ -1,0 +1,93 @@
+import isEqual from 'fast-deep-equal';
+import { runTransaction, serverTimestamp } from 'firebase/firestore';
+import { COLLECTION_REGISTRY, getTombstoneId } from '../../../functions/domain/collectionRegistry';
+import { DAY_MS } from '../../../functions/domain/durations';
+import { parseDocumentKey } from './documentKeys';
+import { decodeSnapshot, getReference } from './firestoreDocuments';
+import { planCommit } from './planCommit';
+
+const METADATA_FIELDS = ['createdAt', 'updatedAt', 'fieldEditedAt', 'lastEntryId'];
+const RECEIPT_LIFETIME_MS = 365 * DAY_MS;
+
+function getChangedFields(collection, serverDocument, document) {
+  const fields = [...Object.keys(COLLECTION_REGISTRY[collection].schema.shape), ...METADATA_FIELDS];
+  const changedFields = fields.filter(
+    (field) => !isEqual(document[field], serverDocument?.[field]),
+  );
+  return Object.fromEntries(changedFields.map((field) => [field, document[field]]));
+}
+
+function writeDocument(
+  connection,
+  transaction,
+  { collection, documentId },
+  serverDocument,
+  document,
+) {
+  const reference = getReference(connection, { collection, documentId });
+  const syncedAt = serverTimestamp();
+  if (document) {
+    const data = { ...getChangedFields(collection, serverDocument, document), syncedAt };
+    if (serverDocument) transaction.update(reference, data);
+    else transaction.set(reference, data);
+    return;
+  }
+  const tombstone = {
+    collection: 'tombstones',
+    documentId: getTombstoneId(collection, documentId),
+  };
+  transaction.delete(reference);
+  transaction.set(getReference(connection, tombstone), { collection, documentId, syncedAt });
+}
+
+async function readDocuments(connection, transaction, documentKeys) {
+  const pairs = documentKeys.map(async (documentKey) => {
+    const location = parseDocumentKey(documentKey);
+    const snapshot = await transaction.get(getReference(connection, location));
+    return [documentKey, decodeSnapshot(location.collection, snapshot)];
+  });
+  return new Map(await Promise.all(pairs));
+}
+
+/**
+ * Commits `entries` of one stream in one transaction, and resolves to the result of `planCommit`.
+ * The stream's receipt commits with them, so an entry whose acknowledgement was lost is skipped.
+ * `cachedDocuments` maps each written document key to the device's copy, or null.
+ */
+export function commitEntries(connection, { entries, cachedDocuments, serverNow }) {
+  const { streamId, sequence: lastSequence } = entries.at(-1);
+  const receiptReference = getReference(connection, {
+    collection: 'outboxReceipts',
+    documentId: streamId,
+  });
+
+  return runTransaction(connection.firestore, async (transaction) => {
+    const [receipt, serverDocuments] = await Promise.all([
+      transaction.get(receiptReference),
+      readDocuments(connection, transaction, [...cachedDocuments.keys()]),
+    ]);
+    const newEntries = entries
+      .filter((entry) => entry.sequence > (receipt.data()?.lastSequence ?? 0))
+      .map((entry) => ({ ...entry, editedAt: Math.min(entry.editedAt, serverNow) }));
+    const plan = planCommit({ entries: newEntries, serverDocuments, cachedDocuments });
+
+    for (const [documentKey, document] of plan.documents) {
+      const serverDocument = serverDocuments.get(documentKey) ?? null;
+      if (document === serverDocument) continue;
+      writeDocument(
+        connection,
+        transaction,
+        parseDocumentKey(documentKey),
+        serverDocument,
+        document,
+      );
+    }
+    if (newEntries.length > 0) {
+      transaction.set(receiptReference, {
+        lastSequence,
+        expiresAt: new Date(serverNow + RECEIPT_LIFETIME_MS),
+      });
+    }
+    return plan;
+  });
+}

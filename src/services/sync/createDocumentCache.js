@@ -1,0 +1,133 @@
+import { COLLECTION_REGISTRY } from '../../../functions/domain/collectionRegistry';
+import { applyWrite } from '../../../functions/domain/sync/applyWrite';
+import { getDocumentKey, parseDocumentKey } from './documentKeys';
+
+const addDefaults = (documentKey, document) => ({
+  ...COLLECTION_REGISTRY[parseDocumentKey(documentKey).collection]?.defaults,
+  ...document,
+});
+
+/**
+ * Holds the server's version of each document. The visible version is that one with the pending
+ * writes applied, so a refused write rolls back by leaving the outbox.
+ * `onChange` receives `{ collection, documentId, document }` for each visible version that changed.
+ */
+export function createDocumentCache({ cacheStorage, outbox, onChange }) {
+  const serverDocuments = new Map();
+  const deletionTimes = new Map();
+
+  const getServerDocument = (documentKey) => serverDocuments.get(documentKey) ?? null;
+  const hasPendingWrites = (documentKey) => outbox.getEntries(documentKey).length > 0;
+
+  function getVisibleDocument(documentKey) {
+    let document = getServerDocument(documentKey);
+    const entries = outbox.getEntries(documentKey);
+    // The listener can deliver a write before its transaction is acknowledged.
+    const appliedCount = entries.findIndex((entry) => entry.id === document?.lastEntryId) + 1;
+    for (const entry of entries.slice(appliedCount)) {
+      for (const write of entry.writes) {
+        if (getDocumentKey(write) === documentKey)
+          document = applyWrite(document, write, entry).document;
+      }
+    }
+    return document;
+  }
+
+  function publishDocuments(documentKeys) {
+    if (documentKeys.length === 0) return;
+    onChange(
+      documentKeys.map((key) => ({ ...parseDocumentKey(key), document: getVisibleDocument(key) })),
+    );
+  }
+
+  function storeDocuments(pairs) {
+    for (const [documentKey, document] of pairs) {
+      if (document) serverDocuments.set(documentKey, document);
+      else serverDocuments.delete(documentKey);
+    }
+    if (pairs.length > 0) cacheStorage.writeDocuments(pairs);
+  }
+
+  function isNewer(documentKey, syncedAt) {
+    const knownSyncedAt = Math.max(
+      getServerDocument(documentKey)?.syncedAt ?? 0,
+      deletionTimes.get(documentKey) ?? 0,
+    );
+    return syncedAt > knownSyncedAt;
+  }
+
+  function storeAndPublish(pairs) {
+    storeDocuments(pairs);
+    publishDocuments(pairs.map(([documentKey]) => documentKey));
+  }
+
+  return {
+    getServerDocument,
+    getVisibleDocument,
+    hasPendingWrites,
+    publishDocuments,
+
+    receiveStoredDocuments(pairs) {
+      const newPairs = pairs.filter(([documentKey]) => !serverDocuments.has(documentKey));
+      for (const [key, document] of newPairs) serverDocuments.set(key, addDefaults(key, document));
+      publishDocuments(newPairs.map(([documentKey]) => documentKey));
+    },
+
+    receiveDocuments(collection, documents) {
+      const pairs = documents.map((document) => [
+        getDocumentKey({ collection, documentId: document.id }),
+        document,
+      ]);
+      storeAndPublish(
+        pairs.filter(([documentKey, document]) => isNewer(documentKey, document.syncedAt)),
+      );
+    },
+
+    /** A document with pending writes stays, marked `isDeleted`, so that replay can restore it to Trash. */
+    receiveTombstones(tombstones) {
+      const pairs = [];
+      for (const { syncedAt, ...tombstone } of tombstones) {
+        const documentKey = getDocumentKey(tombstone);
+        const document = getServerDocument(documentKey);
+        if (!isNewer(documentKey, syncedAt)) continue;
+        deletionTimes.set(documentKey, syncedAt);
+        if (!document) continue;
+        pairs.push([
+          documentKey,
+          hasPendingWrites(documentKey) ? { ...document, syncedAt, isDeleted: true } : null,
+        ]);
+      }
+      storeAndPublish(pairs);
+    },
+
+    /**
+     * Stores what a transaction committed, unless the listener has delivered something newer than
+     * what the transaction read. `documentsBefore` holds the cached versions from when it started.
+     */
+    receiveCommit(committedDocuments, documentsBefore) {
+      const pairs = [...committedDocuments].filter(([documentKey, document]) => {
+        const cachedDocument = getServerDocument(documentKey);
+        if (
+          cachedDocument?.syncedAt === document?.syncedAt &&
+          cachedDocument?.lastEntryId === document?.lastEntryId
+        ) {
+          return cachedDocument?.isDeleted === true;
+        }
+        return (
+          cachedDocument === documentsBefore.get(documentKey) ||
+          cachedDocument?.syncedAt <= document?.syncedAt
+        );
+      });
+      storeDocuments(pairs);
+    },
+
+    /** Publishes `documentKeys` after entries that wrote them have left the outbox. */
+    releaseDocuments(documentKeys) {
+      const deletedKeys = documentKeys.filter(
+        (key) => getServerDocument(key)?.isDeleted && !hasPendingWrites(key),
+      );
+      storeDocuments(deletedKeys.map((documentKey) => [documentKey, null]));
+      publishDocuments(documentKeys);
+    },
+  };
+}

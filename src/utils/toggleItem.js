@@ -1,0 +1,2 @@
+export const toggleItem = (items, item) =>
+  items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
