@@ -112,7 +112,7 @@ service cloud.firestore {
 
     function isValidTasksWrite() {
       let data = request.resource.data;
-      return isSyncedWrite(["trashedAt","projectId","title","description","status","position","priority","tags","dueAt"])
+      return isSyncedWrite(["trashedAt","projectId","title","description","status","position","priority","tags","dueAt","recurrenceRule","recurrenceStartDate","sourceMeetingId","sourceActionItemId"])
         && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
         && data.projectId is string && data.projectId.size() >= 1 && data.projectId.size() <= 128
         && data.title is string && data.title.size() >= 1 && data.title.size() <= 200
@@ -121,7 +121,11 @@ service cloud.firestore {
         && data.position is number
         && (!('priority' in data) || data.priority in ["low","medium","high","urgent"])
         && (!('tags' in data) || data.tags is list && data.tags.size() <= 20 && data.tags.join('').size() <= 800)
-        && (!('dueAt' in data) || ((isDate(data.dueAt) || isInstant(data.dueAt)) || data.dueAt == null));
+        && (!('dueAt' in data) || ((isDate(data.dueAt) || isInstant(data.dueAt)) || data.dueAt == null))
+        && (!('recurrenceRule' in data) || (data.recurrenceRule is string && data.recurrenceRule.size() <= 100 || data.recurrenceRule == null))
+        && (!('recurrenceStartDate' in data) || (isDate(data.recurrenceStartDate) || data.recurrenceStartDate == null))
+        && (!('sourceMeetingId' in data) || (data.sourceMeetingId is string && data.sourceMeetingId.size() >= 1 && data.sourceMeetingId.size() <= 128 || data.sourceMeetingId == null))
+        && (!('sourceActionItemId' in data) || (data.sourceActionItemId is string && data.sourceActionItemId.size() >= 1 && data.sourceActionItemId.size() <= 128 || data.sourceActionItemId == null));
     }
 
     function isValidChecklistItemsWrite() {

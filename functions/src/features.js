@@ -11,8 +11,9 @@
 import { authFeature } from './auth/index.js';
 import { mailFeature } from './mail/index.js';
 import { syncFeature } from './sync/index.js';
+import { trashFeature } from './trash/index.js';
 
-const FEATURES = [authFeature, mailFeature, syncFeature];
+const FEATURES = [authFeature, mailFeature, syncFeature, trashFeature];
 
 const collectDefinitions = (kind) => Object.assign({}, ...FEATURES.map((feature) => feature[kind]));
 

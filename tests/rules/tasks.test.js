@@ -16,6 +16,8 @@ describe.each([
       { title: 'ñ'.repeat(200) },
       { title: '🙂'.repeat(100) },
       { position: 0.5 },
+      { recurrenceRule: 'FREQ=DAILY', recurrenceStartDate: '2027-01-31' },
+      { sourceMeetingId: 'meeting', sourceActionItemId: 'item' },
       { dueAt: '2027-01-14' },
       { dueAt: '2027-01-14T08:00:00.000Z' },
       { tags: ['legal'] },
@@ -27,6 +29,11 @@ describe.each([
       { status: 'blocked' },
       { priority: 'critical' },
       { position: '1' },
+      { recurrenceRule: 'x'.repeat(101) },
+      { recurrenceRule: 1 },
+      { recurrenceStartDate: 'Monday' },
+      { sourceMeetingId: 1 },
+      { sourceActionItemId: '' },
       { dueAt: 'tomorrow' },
       { tags: Array(21).fill('legal') },
       { tags: ['x'.repeat(801)] },
@@ -44,4 +51,6 @@ describe.each([
     fields: { taskId: 'task', body: 'Agreed' },
     invalidChanges: [{ body: '' }, { body: 'x'.repeat(5001) }],
   },
-])('$collectionName', (collectionCase) => testOwnedCollection(rules, collectionCase));
+])('$collectionName', (collectionCase) => {
+  testOwnedCollection(rules, collectionCase);
+});
