@@ -1,0 +1,71 @@
+export const shellMessages = {
+  en: {
+    tabs: { home: 'Home', tasks: 'Tasks', more: 'More' },
+    home: {
+      greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+      emptyTitle: 'Nothing due today',
+      emptyMessage: 'Tap + to add something.',
+    },
+    roles: { member: 'Member', admin: 'Admin' },
+    locales: { en: 'English', es: 'Español' },
+    settings: {
+      title: 'Settings',
+      general: 'General',
+      account: 'Account',
+      name: 'Your name',
+      language: 'Language',
+      appearance: 'Appearance',
+      appearances: { system: 'Same as the phone', light: 'Light', dark: 'Dark' },
+      password: 'Password',
+      signOut: 'Sign out',
+      signOutTitle: 'Sign out and lose your changes?',
+      signOutMessage: {
+        one: '1 change hasn’t been synced. Signing out removes it from this phone.',
+        other: '%{count} changes haven’t been synced. Signing out removes them from this phone.',
+      },
+    },
+    startup: {
+      crashTitle: 'Something went wrong',
+      crashMessage: 'Your work is safe on this phone.',
+      storageTitle: 'Pauta can’t read its data',
+      storageMessage: 'Nothing has been erased. Try again, or restart your phone.',
+      offlineTitle: 'Connect to get started',
+      offlineMessage: 'Pauta needs a connection the first time. After that it works offline.',
+    },
+  },
+  es: {
+    tabs: { home: 'Inicio', tasks: 'Tareas', more: 'Más' },
+    home: {
+      greetings: { morning: 'Buenos días', afternoon: 'Buenas tardes', evening: 'Buenas noches' },
+      emptyTitle: 'Nada pendiente para hoy',
+      emptyMessage: 'Pulsa + para añadir algo.',
+    },
+    roles: { member: 'Miembro', admin: 'Administración' },
+    locales: { en: 'English', es: 'Español' },
+    settings: {
+      title: 'Ajustes',
+      general: 'General',
+      account: 'Cuenta',
+      name: 'Tu nombre',
+      language: 'Idioma',
+      appearance: 'Aspecto',
+      appearances: { system: 'Igual que el teléfono', light: 'Claro', dark: 'Oscuro' },
+      password: 'Contraseña',
+      signOut: 'Cerrar sesión',
+      signOutTitle: '¿Cerrar sesión y perder los cambios?',
+      signOutMessage: {
+        one: 'Hay 1 cambio sin sincronizar. Si cierras sesión, se borrará de este teléfono.',
+        other:
+          'Hay %{count} cambios sin sincronizar. Si cierras sesión, se borrarán de este teléfono.',
+      },
+    },
+    startup: {
+      crashTitle: 'Algo ha fallado',
+      crashMessage: 'Tu trabajo está a salvo en este teléfono.',
+      storageTitle: 'Pauta no puede leer sus datos',
+      storageMessage: 'No se ha borrado nada. Inténtalo de nuevo o reinicia el teléfono.',
+      offlineTitle: 'Conéctate para empezar',
+      offlineMessage: 'Pauta necesita conexión la primera vez. Después funciona sin ella.',
+    },
+  },
+};

@@ -1,0 +1,14 @@
+import { taskQuickAddKind } from '../tasks/quickAddKind';
+
+/**
+ * What quick add can create, by collection. A kind is:
+ *
+ * - `matchKinds`: the kinds of phrase that it reads. Any other stays in the title.
+ * - `placeholderKey`: the translation of an example.
+ * - `Destination`: optional control beside the Add button, with props `{ options, onChange }`.
+ * - `create({ parsed, options, t, navigation })`: returns a thunk. `parsed` is the result of
+ *   `parseQuickAdd`, and `options` starts as the sheet's `defaults`.
+ */
+export const QUICK_ADD_KINDS = {
+  tasks: taskQuickAddKind,
+};

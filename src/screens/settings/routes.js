@@ -1,0 +1,4 @@
+import { PasswordScreen } from './PasswordScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export const SETTINGS_ROUTES = { Settings: SettingsScreen, Password: PasswordScreen };

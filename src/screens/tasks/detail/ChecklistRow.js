@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Sortable from 'react-native-sortables';
+import { useDispatch } from 'react-redux';
+import { Divider } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { MIN_TOUCH_SIZE } from '../../../constants/layout';
+import { useTranslation } from '../../../hooks/useTranslation';
+import { updateDocument } from '../../../store/documents/edits';
+
+export function ChecklistRow({ item, onMenu }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { colors } = useTheme();
+  const checkbox = (
+    <IconButton
+      role="checkbox"
+      aria-checked={item.done}
+      label={item.text}
+      icon={item.done ? 'checkbox-marked' : 'checkbox-blank-outline'}
+      color={item.done ? 'primary' : 'onSurfaceVariant'}
+      onPress={() => dispatch(updateDocument('checklistItems', item.id, { done: !item.done }))}
+    />
+  );
+  const dragHandle = (
+    <Sortable.Handle>
+      <View style={styles.handle}>
+        <Icon name="drag-horizontal-variant" />
+      </View>
+    </Sortable.Handle>
+  );
+  return (
+    <View style={{ backgroundColor: colors.surface }}>
+      <ListRow
+        startControl={checkbox}
+        title={item.text}
+        titleVariant="bodyMedium"
+        titleLineCount={0}
+        color={item.done ? 'onSurfaceVariant' : undefined}
+        titleStyle={item.done ? styles.done : null}
+        accessibilityLabel={t('common.optionsFor', { name: item.text })}
+        endControl={dragHandle}
+        onPress={() => onMenu(item)}
+      />
+      <Divider />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  done: { textDecorationLine: 'line-through' },
+  handle: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
