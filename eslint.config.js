@@ -1,8 +1,8 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
 const jest = require('eslint-plugin-jest');
 const reactNative = require('eslint-plugin-react-native');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 
 const PRODUCTION_PATHS = ['./index.js', './App.js', './src', './functions'];
@@ -52,7 +52,7 @@ const BARREL_IMPORTS = [
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '.cache', '**/.expo', 'screenshots']),
+  globalIgnores(['**/dist', '.cache', '**/.expo', 'screenshots']),
   expoConfig,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },

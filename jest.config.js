@@ -24,7 +24,9 @@ const APP_PACKAGES = [
 /** Tests that render components run on the iOS and Android presets. All others run in Node. */
 const APP_TEST_DIRECTORIES = ['tests/acceptance', 'tests/screens', 'src/components', 'src/hooks'];
 
-const commonOptions = { modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'] };
+const commonOptions = {
+  modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist', '<rootDir>/dev/dist'],
+};
 
 const nodeProject = {
   ...commonOptions,

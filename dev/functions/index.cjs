@@ -7,7 +7,7 @@ const { createAdminApp } = require('../backend/createAdminApp.js');
 const { createDevServices } = require('../backend/createDevServices.js');
 const { getPorts } = require('../settings.js');
 
-exports.pauta = createFunctions({
+module.exports = createFunctions({
   app: createAdminApp(),
   createServices: () => createDevServices(getPorts(process.env.PAUTA_STACK_PORT)),
 });

@@ -7,7 +7,7 @@ import { seedTasks } from './seedTasks.js';
 
 const WORKSPACE_SEEDERS = [seedTasks];
 
-async function seedWorkspace(context, account, timeZone) {
+export async function seedWorkspace(context, account, timeZone) {
   const batch = context.db.batch();
   const workspace = {
     context,

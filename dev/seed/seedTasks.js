@@ -57,7 +57,11 @@ const PROJECTS = [
         due: [3],
         tags: ['ops'],
       },
-      { title: ['Weekly report to the board', 'Informe semanal al consejo'], due: [6] },
+      {
+        title: ['Weekly report to the board', 'Informe semanal al consejo'],
+        due: [6],
+        recurrenceRule: 'FREQ=WEEKLY',
+      },
       {
         title: ['Choose the furniture', 'Elegir el mobiliario'],
         status: 'backlog',
@@ -122,6 +126,7 @@ function seedTask({ addDocument, localize, today, timeZone }, task) {
   const taskId = addDocument('tasks', {
     status: 'todo',
     ...fields,
+    recurrenceStartDate: fields.recurrenceRule ? addDays(today, due[0]) : null,
     title: localize(...title),
     description: localize(...description),
     dueAt: due

@@ -24,6 +24,8 @@ module.exports = class NetworkEnvironment extends ReactNativeEnvironment {
       AbortController,
       TextDecoder,
     };
+    // The Admin SDK needs Node's module resolution, so the server helpers load outside the sandbox.
+    this.global.liveServer = require('./liveServer.mjs').liveServer;
     this.global.setTimeout = (...args) => {
       const timer = setTimeout(...args);
       this.#timers.add(timer);

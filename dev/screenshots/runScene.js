@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { TEST_ACCOUNTS, TEST_ORG } from '../seed/accounts.js';
+import { createActiveMember } from '../seed/createActiveMember.js';
+import { seedWorkspace } from '../seed/seedOnce.js';
+import { findPageDefects } from './findPageDefects.js';
+import { openApp } from './openApp.js';
+
+const ANIMATION_WAIT_MS = 600;
+
+/** Each scene gets a member of its own, so that its edits reach no other scene. */
+async function createSceneAccount(context, { locale, workspace }) {
+  const uid = randomUUID();
+  const account = {
+    ...TEST_ACCOUNTS.marta,
+    uid,
+    email: `marta.${uid.slice(0, 4)}@example.com`,
+    locale,
+  };
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  await createActiveMember(context, { ...account, org: TEST_ORG, timeZone });
+  if (workspace === 'seeded') await seedWorkspace(context, account, timeZone);
+  return account;
+}
+
+/**
+ * Runs a scene `{ workspace, run(app) }` in one variant, and returns the defects that it showed.
+ * `workspace` is `seeded` (the default), `empty` or `signedOut`. Besides the helpers of `openApp`,
+ * `app` has `capture(stateName)`, the `account` and the server `context`.
+ */
+export async function runScene({ browser, context, url, variant, sceneName, scene }) {
+  const { workspace = 'seeded', run } = scene;
+  const directory = `screenshots/${variant.locale}-${variant.theme}-${variant.width}`;
+  const account = await createSceneAccount(context, { locale: variant.locale, workspace });
+  const app = await openApp(browser, { url, ...variant });
+  const defects = [];
+  app.page.on('pageerror', (error) => defects.push(error.stack));
+  app.page.on('console', (message) => {
+    const isFailedRequest = message.text().startsWith('Failed to load resource');
+    if (message.type() === 'error' && !isFailedRequest)
+      defects.push(`console error: ${message.text()}`);
+  });
+
+  async function capture(stateName) {
+    await app.page.waitForTimeout(ANIMATION_WAIT_MS);
+    await app.page.screenshot({ path: `${directory}/${sceneName}-${stateName}.png` });
+    defects.push(
+      ...(await app.page.evaluate(findPageDefects)).map((defect) => `${stateName}: ${defect}`),
+    );
+  }
+
+  try {
+    if (workspace !== 'signedOut') await app.signIn(account.email);
+    await run({ ...app, capture, account, context });
+  } catch (error) {
+    defects.push(error.message);
+    await capture('failure');
+  }
+  await app.page.context().close();
+  return defects.map((defect) => `${directory}/${sceneName}: ${defect}`);
+}
