@@ -5,6 +5,7 @@ export function createDevServices(ports) {
   return {
     clock: { now: Date.now },
     secretKey: 'local-secret-key-for-the-emulators',
+    httpPolicy: { allowsLoopback: true, userAgent: 'Pauta' },
     mailer: createSmtpMailer({
       url: `smtp://127.0.0.1:${ports.smtp}`,
       fromAddress: 'pauta@example.com',

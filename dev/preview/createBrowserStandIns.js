@@ -1,7 +1,10 @@
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { BrowserWebView } from './BrowserWebView';
 import { createBrowserFileService } from './createBrowserFileService';
-import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { createIndexedDbStorage } from './createIndexedDbStorage';
+import { createReminderStandIns } from './createReminderStandIns';
+import { createScriptStandIns } from './createScriptStandIns';
+import { createVoiceStandIns } from './createVoiceStandIns';
 
 /** Makes text inputs grow with their content and show no focus ring, as on a phone. */
 const PHONE_INPUT_CSS = 'textarea { field-sizing: content; } input, textarea { outline: none; }';
@@ -27,5 +30,8 @@ export function createBrowserStandIns() {
     files: createBrowserFileService(),
     WebView: BrowserWebView,
     DateTimePicker: BrowserDateTimePicker,
+    ...createScriptStandIns(),
+    ...createVoiceStandIns(),
+    ...createReminderStandIns(),
   };
 }

@@ -3,9 +3,23 @@ import { toLocalDateTime } from '../../functions/domain/dates.js';
 import { buildDocument, getDocumentReference } from '../../functions/src/sync/syncedWrites.js';
 import { TEST_ACCOUNTS, TEST_ORG } from './accounts.js';
 import { createActiveMember } from './createActiveMember.js';
+import { seedCalendar } from './seedCalendar.js';
+import { seedMeetings } from './seedMeetings.js';
+import { seedNotes } from './seedNotes.js';
+import { seedScripts } from './seedScripts.js';
+import { seedSources } from './seedSources.js';
 import { seedTasks } from './seedTasks.js';
+import { seedVoiceNotes } from './seedVoiceNotes.js';
 
-const WORKSPACE_SEEDERS = [seedTasks];
+const WORKSPACE_SEEDERS = [
+  seedTasks,
+  seedNotes,
+  seedCalendar,
+  seedSources,
+  seedMeetings,
+  seedVoiceNotes,
+  seedScripts,
+];
 
 export async function seedWorkspace(context, account, timeZone) {
   const batch = context.db.batch();

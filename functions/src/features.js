@@ -8,12 +8,37 @@
  *
  * The first three also accept `options`, the runtime options of Cloud Functions.
  */
+import { accessFeature } from './access/index.js';
+import { assistantFeature } from './assistant/index.js';
 import { authFeature } from './auth/index.js';
+import { calendarFeature } from './calendar/index.js';
+import { dataRightsFeature } from './dataRights/index.js';
 import { mailFeature } from './mail/index.js';
+import { meetingFeature } from './meetings/index.js';
+import { noteFeature } from './notes/index.js';
+import { reminderFeature } from './reminders/index.js';
+import { scriptFeature } from './scripts/index.js';
+import { sourceFeature } from './sources/index.js';
 import { syncFeature } from './sync/index.js';
 import { trashFeature } from './trash/index.js';
+import { voiceFeature } from './voice/index.js';
 
-const FEATURES = [authFeature, mailFeature, syncFeature, trashFeature];
+const FEATURES = [
+  authFeature,
+  mailFeature,
+  syncFeature,
+  accessFeature,
+  noteFeature,
+  calendarFeature,
+  sourceFeature,
+  reminderFeature,
+  meetingFeature,
+  voiceFeature,
+  scriptFeature,
+  assistantFeature,
+  dataRightsFeature,
+  trashFeature,
+];
 
 const collectDefinitions = (kind) => Object.assign({}, ...FEATURES.map((feature) => feature[kind]));
 

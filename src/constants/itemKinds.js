@@ -36,6 +36,42 @@ export const ITEM_KINDS = {
     getTitle: (comment) => comment.body,
     getRoute: (comment) => getTaskRoute(comment.taskId),
   },
+  events: {
+    icon: 'calendar-outline',
+    tone: 'primary',
+    getTitle: (event) => event.title,
+    getRoute: (event) => ['EventDetail', { eventId: event.id }],
+  },
+  meetings: {
+    icon: 'account-group-outline',
+    tone: 'success',
+    getTitle: (meeting) => meeting.title,
+    getRoute: (meeting) => ['MeetingDetail', { meetingId: meeting.id }],
+  },
+  notebooks: {
+    icon: 'notebook-outline',
+    tone: 'primary',
+    getTitle: (notebook) => notebook.name,
+    getRoute: (notebook) => ['Notebook', { notebookId: notebook.id }],
+  },
+  notes: {
+    icon: 'note-text-outline',
+    tone: 'primary',
+    getTitle: (note) => note.title,
+    getRoute: (note) => ['Note', { noteId: note.id }],
+  },
+  voiceNotes: {
+    icon: 'microphone-outline',
+    tone: 'error',
+    getTitle: (voiceNote) => voiceNote.title,
+    getRoute: (voiceNote) => ['VoiceNote', { voiceNoteId: voiceNote.id }],
+  },
+  scripts: {
+    icon: 'presentation',
+    tone: 'warning',
+    getTitle: (script) => script.title,
+    getRoute: (script) => ['Script', { scriptId: script.id }],
+  },
   conflictCopies: {
     icon: 'source-branch',
     tone: 'neutral',

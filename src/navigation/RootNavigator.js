@@ -2,8 +2,14 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Portal, useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { useOnboardingRoutes } from '../screens/access/useOnboardingRoutes';
 import { AUTH_ROUTES } from '../screens/auth/routes';
+import { TimeZoneSync } from '../screens/calendar/TimeZoneSync';
+import { NotesHost } from '../screens/notes/NotesHost';
+import { ReminderHost } from '../screens/reminders/ReminderHost';
+import { SearchHost } from '../screens/search/SearchHost';
 import { StartupScreen } from '../screens/startup/StartupScreen';
+import { VoiceHost } from '../screens/voice/VoiceHost';
 import { selectProfile } from '../store/session/selectors';
 import { selectSessionStatus } from '../store/session/sessionSlice';
 import { MEMBER_ROUTES } from './routes';
@@ -21,9 +27,24 @@ function selectPhase(state) {
   return status === 'signedIn' && selectProfile(state) ? 'ready' : 'opening';
 }
 
+/** Work that goes on whichever screen is open. */
+function MemberHosts() {
+  return (
+    <>
+      <TimeZoneSync />
+      <ReminderHost />
+      <NotesHost />
+      <SearchHost />
+      <VoiceHost />
+    </>
+  );
+}
+
 export function RootNavigator() {
   const { colors, dark } = useTheme();
-  const phase = useSelector(selectPhase);
+  const sessionPhase = useSelector(selectPhase);
+  const onboardingRoutes = useOnboardingRoutes();
+  const phase = sessionPhase === 'ready' && onboardingRoutes ? 'onboarding' : sessionPhase;
   if (phase === 'starting') return null;
 
   const theme = {
@@ -39,7 +60,8 @@ export function RootNavigator() {
       onReady={hideSplashScreen}
     >
       <Portal.Host>
-        <RouteStack routes={ROUTES_BY_PHASE[phase]} />
+        <RouteStack routes={ROUTES_BY_PHASE[phase] ?? onboardingRoutes} />
+        {phase === 'ready' ? <MemberHosts /> : null}
       </Portal.Host>
     </NavigationContainer>
   );

@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { CALENDAR_TAB_ROUTES } from '../screens/calendar/routes';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { MEETING_TAB_ROUTES } from '../screens/meetings/routes';
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { NOTE_TAB_ROUTES } from '../screens/notes/routes';
 import { TASKS_TAB_ROUTES } from '../screens/tasks/routes';
 import { RouteStack } from './RouteStack';
 import { TabBar } from './TabBar';
@@ -19,6 +22,24 @@ const TABS = {
     icon: 'checkbox-marked-circle-outline',
     activeIcon: 'check-circle',
     routes: TASKS_TAB_ROUTES,
+  },
+  CalendarTab: {
+    labelKey: 'tabs.calendar',
+    icon: 'calendar-month-outline',
+    activeIcon: 'calendar-month',
+    routes: CALENDAR_TAB_ROUTES,
+  },
+  NotesTab: {
+    labelKey: 'tabs.notes',
+    icon: 'note-text-outline',
+    activeIcon: 'note-text',
+    routes: NOTE_TAB_ROUTES,
+  },
+  MeetingsTab: {
+    labelKey: 'tabs.meetings',
+    icon: 'account-group-outline',
+    activeIcon: 'account-group',
+    routes: MEETING_TAB_ROUTES,
   },
   MoreTab: {
     labelKey: 'tabs.more',

@@ -1,5 +1,3 @@
-import { WebView } from 'react-native-webview';
-import { createFileService } from './createFileService';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
@@ -7,6 +5,11 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, notificationAsync } from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
+import { WebView } from 'react-native-webview';
+import { createFileService } from './createFileService';
+import { createReminderServices } from './reminders/createReminderServices';
+import { createScriptServices } from './scripts/createScriptServices';
+import { createVoiceServices } from './voice/createVoiceServices';
 
 /** The phone's services. A dev entry replaces those that its platform lacks. */
 export function createDeviceServices() {
@@ -30,5 +33,8 @@ export function createDeviceServices() {
     files: createFileService(),
     DateTimePicker,
     WebView,
+    ...createScriptServices(),
+    ...createVoiceServices(),
+    ...createReminderServices(),
   };
 }

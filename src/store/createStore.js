@@ -1,13 +1,25 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { accessSlice } from './access/accessSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { documentsReducer } from './documents/documentsReducer';
+import { remindersSlice } from './reminders/remindersSlice';
 import { sessionClosed, sessionSlice } from './session/sessionSlice';
 import { syncSlice } from './sync/syncSlice';
 import { toastsSlice } from './toasts/toastsSlice';
+import { voiceSlice } from './voice/voiceSlice';
 
-const combinedReducer = combineSlices(deviceSlice, sessionSlice, syncSlice, toastsSlice, {
-  documents: documentsReducer,
-});
+const combinedReducer = combineSlices(
+  deviceSlice,
+  sessionSlice,
+  syncSlice,
+  voiceSlice,
+  remindersSlice,
+  accessSlice,
+  toastsSlice,
+  {
+    documents: documentsReducer,
+  },
+);
 
 /** Signing out resets every slice that holds the member's data. */
 function rootReducer(state, action) {

@@ -1,11 +1,19 @@
 export const shellMessages = {
   en: {
-    tabs: { home: 'Home', tasks: 'Tasks', more: 'More' },
+    tabs: {
+      home: 'Home',
+      tasks: 'Tasks',
+      calendar: 'Calendar',
+      notes: 'Notes',
+      meetings: 'Meetings',
+      more: 'More',
+    },
     home: {
       greetings: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
       emptyTitle: 'Nothing due today',
       emptyMessage: 'Tap + to add something.',
     },
+    more: { assistant: 'Assistant', scripts: 'Scripts' },
     roles: { member: 'Member', admin: 'Admin' },
     locales: { en: 'English', es: 'Español' },
     settings: {
@@ -34,12 +42,20 @@ export const shellMessages = {
     },
   },
   es: {
-    tabs: { home: 'Inicio', tasks: 'Tareas', more: 'Más' },
+    tabs: {
+      home: 'Inicio',
+      tasks: 'Tareas',
+      calendar: 'Calendario',
+      notes: 'Notas',
+      meetings: 'Reuniones',
+      more: 'Más',
+    },
     home: {
       greetings: { morning: 'Buenos días', afternoon: 'Buenas tardes', evening: 'Buenas noches' },
       emptyTitle: 'Nada pendiente para hoy',
       emptyMessage: 'Pulsa + para añadir algo.',
     },
+    more: { assistant: 'Asistente', scripts: 'Guiones' },
     roles: { member: 'Miembro', admin: 'Administración' },
     locales: { en: 'English', es: 'Español' },
     settings: {

@@ -4,7 +4,15 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useTranslation } from '../../hooks/useTranslation';
 import { selectLocalNow } from '../../store/session/selectors';
+import { AssistantBanner } from '../assistant/AssistantBanner';
+import { NextEventCard } from '../calendar/NextEventCard';
+import { WeekStrip } from '../calendar/WeekStrip';
+import { PendingSignatures } from '../meetings/PendingSignatures';
+import { RecentNotes } from '../notes/RecentNotes';
 import { QuickAddButton } from '../quickAdd/QuickAddButton';
+import { PermissionBanner } from '../reminders/PermissionBanner';
+import { SearchButton } from '../search/SearchButton';
+import { RecordButton } from '../voice/RecordButton';
 import { TodaySection } from './TodaySection';
 
 function selectDayPeriod(state) {
@@ -20,14 +28,20 @@ export function HomeScreen() {
   return (
     <Screen
       header={
-        <TabHeader
-          caption={formatDate(today, 'long')}
-          title={t(`home.greetings.${dayPeriod}`)}
-        ></TabHeader>
+        <TabHeader caption={formatDate(today, 'long')} title={t(`home.greetings.${dayPeriod}`)}>
+          <SearchButton />
+          <RecordButton />
+        </TabHeader>
       }
     >
       <ScrollContent hasActionButton>
+        <WeekStrip />
+        <NextEventCard />
+        <PermissionBanner />
+        <PendingSignatures />
+        <AssistantBanner />
         <TodaySection />
+        <RecentNotes />
       </ScrollContent>
       <QuickAddButton />
     </Screen>

@@ -13,6 +13,7 @@ import { useIsLoading, useStartupDocuments } from '../../hooks/useDocuments';
 import { useTranslation } from '../../hooks/useTranslation';
 import { selectToday } from '../../store/session/selectors';
 import { listDueTasks, selectDueSource } from '../../store/tasks/dueSelectors';
+import { useTodayEventRows } from '../calendar/useTodayEventRows';
 import { DueTaskRow } from '../tasks/due/DueTaskRow';
 import { RescheduleSheet } from '../tasks/due/RescheduleSheet';
 
@@ -44,9 +45,10 @@ export function TodaySection() {
     tasks.map((task) => task.projectId),
   );
 
-  const rows = tasks.map((task) => (
+  const taskRows = tasks.map((task) => (
     <DueTaskRow key={task.id} task={task} onReschedule={setTasksToReschedule} />
   ));
+  const rows = [...useTodayEventRows(), ...taskRows];
   const emptyRow = (
     <ListRow
       leading={<IconTile icon="check-all" tone="success" />}

@@ -8,6 +8,8 @@ import { Screen, ScrollContent } from '../../components/Screen';
 import { SPACE } from '../../constants/layout';
 import { useTranslation } from '../../hooks/useTranslation';
 import { selectProfile } from '../../store/session/selectors';
+import { AdminRow } from '../access/AdminRow';
+import { VoiceNotesRow } from '../voice/VoiceNotesRow';
 import { MoreRow } from './MoreRow';
 import { SyncStatusButton } from './SyncStatusButton';
 
@@ -30,6 +32,22 @@ export function MoreScreen({ navigation }) {
           />
         </RowGroup>
         <RowGroup>
+          <MoreRow
+            icon="creation"
+            tone="assistant"
+            title={t('more.assistant')}
+            routeName="Assistant"
+          />
+          <VoiceNotesRow />
+          <MoreRow
+            icon="presentation"
+            tone="warning"
+            title={t('more.scripts')}
+            routeName="Scripts"
+          />
+        </RowGroup>
+        <RowGroup>
+          {profile.role === 'admin' ? <AdminRow /> : null}
           <MoreRow icon="trash-can-outline" title={t('trash.title')} routeName="Trash" />
           <MoreRow icon="cog-outline" title={t('settings.title')} routeName="Settings" />
         </RowGroup>

@@ -1,3 +1,6 @@
+import { eventQuickAddKind } from '../calendar/quickAddKind';
+import { meetingQuickAddKind } from '../meetings/quickAddKind';
+import { noteQuickAddKind } from '../notes/quickAddKind';
 import { taskQuickAddKind } from '../tasks/quickAddKind';
 
 /**
@@ -11,4 +14,7 @@ import { taskQuickAddKind } from '../tasks/quickAddKind';
  */
 export const QUICK_ADD_KINDS = {
   tasks: taskQuickAddKind,
+  events: eventQuickAddKind,
+  notes: noteQuickAddKind,
+  meetings: meetingQuickAddKind,
 };

@@ -1,6 +1,9 @@
 import { Header } from '../../components/Header';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { useTranslation } from '../../hooks/useTranslation';
+import { CalendarSection } from '../calendar/CalendarSection';
+import { DataSection } from '../dataRights/DataSection';
+import { NotificationSection } from '../reminders/NotificationSection';
 import { AccountSection } from './AccountSection';
 import { GeneralSection } from './GeneralSection';
 
@@ -10,6 +13,9 @@ export function SettingsScreen() {
     <Screen header={<Header title={t('settings.title')} />}>
       <ScrollContent>
         <GeneralSection />
+        <CalendarSection />
+        <NotificationSection />
+        <DataSection />
         <AccountSection />
       </ScrollContent>
     </Screen>

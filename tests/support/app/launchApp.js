@@ -11,6 +11,9 @@ import { createServices } from '../../../src/services/createServices';
 import { createTestDevice } from '../createTestDevice';
 import { PORTS } from '../emulators';
 import { createActions } from './createActions';
+import { createReminderFakes } from './createReminderFakes';
+import { createScriptFakes } from './createScriptFakes';
+import { createVoiceFakes } from './createVoiceFakes';
 
 export const server = globalThis.liveServer;
 
@@ -24,6 +27,9 @@ export function createPhone(overrides) {
     appName: randomUUID(),
     DateTimePicker,
     WebView: TestWebView,
+    ...createReminderFakes(),
+    ...createVoiceFakes(),
+    ...createScriptFakes(),
     ...overrides,
   });
 }

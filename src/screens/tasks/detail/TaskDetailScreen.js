@@ -10,6 +10,7 @@ import { MIN_TOUCH_SIZE, SPACE } from '../../../constants/layout';
 import { useDocument } from '../../../hooks/useDocuments';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { trashDocument } from '../../../store/documents/edits';
+import { SourceMeetingLink } from '../../meetings/SourceMeetingLink';
 import { CompleteButton } from '../CompleteButton';
 import { useProjectName } from '../useProjectName';
 import { Checklist } from './Checklist';
@@ -59,6 +60,7 @@ function TaskDetail({ task, navigation }) {
           />
         </View>
         <TaskFields task={task} />
+        <SourceMeetingLink task={task} />
         <Checklist taskId={task.id} />
         <CommentList taskId={task.id} />
       </ScrollContent>

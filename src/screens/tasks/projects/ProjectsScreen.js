@@ -20,6 +20,7 @@ import { useTranslation } from '../../../hooks/useTranslation';
 import { createDocument } from '../../../store/documents/edits';
 import { selectActiveProjects } from '../../../store/tasks/selectors';
 import { QuickAddButton } from '../../quickAdd/QuickAddButton';
+import { SearchButton } from '../../search/SearchButton';
 import { DueTiles } from '../due/DueTiles';
 import { ProjectCard } from './ProjectCard';
 import { ProjectMenu } from './ProjectMenu';
@@ -39,6 +40,7 @@ export function ProjectsScreen({ navigation }) {
 
   const header = (
     <TabHeader title={t('tabs.tasks')}>
+      <SearchButton />
       <IconButton
         icon="archive-outline"
         label={t('projects.archived')}

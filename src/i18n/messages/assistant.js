@@ -1,0 +1,1 @@
+export const assistantMessages = { en: {}, es: {} };

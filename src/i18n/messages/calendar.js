@@ -1,0 +1,1 @@
+export const calendarMessages = { en: {}, es: {} };

@@ -1,0 +1,1 @@
+export const reminderMessages = { en: {}, es: {} };

@@ -1,0 +1,3 @@
+export function AssistantBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TimeZoneSync() {
+  return null;
+}

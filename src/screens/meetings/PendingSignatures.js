@@ -1,0 +1,3 @@
+export function PendingSignatures() {
+  return null;
+}

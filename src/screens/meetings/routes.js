@@ -1,0 +1,3 @@
+export const MEETING_ROUTES = {};
+
+export const MEETING_TAB_ROUTES = { Empty: () => null };

@@ -1,0 +1,3 @@
+export const NOTE_ROUTES = {};
+
+export const NOTE_TAB_ROUTES = { Empty: () => null };

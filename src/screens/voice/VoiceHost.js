@@ -1,0 +1,3 @@
+export function VoiceHost() {
+  return null;
+}

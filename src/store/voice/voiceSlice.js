@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const voiceSlice = createSlice({ name: 'voice', initialState: {}, reducers: {} });
