@@ -1,1 +1,4 @@
-export const sourceMessages = { en: {}, es: {} };
+export const sourceMessages = {
+  en: { items: { calendarSources: { name: 'Calendar' } } },
+  es: { items: { calendarSources: { name: 'Calendario' } } },
+};

@@ -1,1 +1,5 @@
-export const SOURCE_INDEXES = {};
+import { compareByField } from '../../utils/sortedArrays';
+
+export const SOURCE_INDEXES = {
+  calendarSources: { byCreation: { getKeys: () => ['all'], compare: compareByField('createdAt') } },
+};
