@@ -1,1 +1,4 @@
-export const calendarMessages = { en: {}, es: {} };
+export const calendarMessages = {
+  en: { items: { events: { name: 'Event', trashed: 'Event moved to Trash' } } },
+  es: { items: { events: { name: 'Evento', trashed: 'Evento movido a la papelera' } } },
+};
