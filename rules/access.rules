@@ -19,3 +19,27 @@ match /users/{uid} {
   allow get: if isUser(uid);
   allow update: if isActiveOwner(uid) && isValidProfileWrite();
 }
+
+function isMemberOfOrg(orgId) {
+  return isActiveMember() && getProfile().orgId == orgId;
+}
+
+function isAdminOfOrg(orgId) {
+  return isMemberOfOrg(orgId) && getProfile().role == 'admin';
+}
+
+match /orgs/{orgId} {
+  allow get: if isMemberOfOrg(orgId);
+}
+
+match /orgs/{orgId}/members/{uid} {
+  allow read: if isAdminOfOrg(orgId) || (isMemberOfOrg(orgId) && resource.data.status == 'active');
+}
+
+match /invitations/{invitationId} {
+  allow read: if isAdminOfOrg(resource.data.orgId);
+}
+
+match /accessRequests/{requestId} {
+  allow read: if isAdminOfOrg(resource.data.orgId);
+}

@@ -1,6 +1,6 @@
 export const TEST_PASSWORD = 'pauta-local-password';
 
-export const TEST_ORG = { id: 'example-studio', name: 'Example Studio' };
+export const TEST_ORG = { id: 'example-studio', name: 'Example Studio', isDefault: true };
 
 export const TEST_ACCOUNTS = {
   marta: {

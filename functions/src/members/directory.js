@@ -1,0 +1,23 @@
+/** `orgs/{orgId}/members/{uid}` is the part of a profile that the rest of the org may read. */
+
+export const getDirectory = ({ db }, orgId) => db.collection(`orgs/${orgId}/members`);
+
+export function writeDirectoryEntry(context, writer, member) {
+  const { id, orgId, displayName, email, role, status } = member;
+  writer.set(getDirectory(context, orgId).doc(id), { displayName, email, role, status });
+}
+
+/** Resolves to `{ id, displayName, email, role, status }` of each active member of the org. */
+export async function listActiveMembers(context, orgId) {
+  const { docs } = await getDirectory(context, orgId).where('status', '==', 'active').get();
+  return docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
+}
+
+/** Copies the current display name, the only directory field that its owner writes. */
+export function copyDisplayName(context, uid) {
+  return context.db.runTransaction(async (transaction) => {
+    const profile = (await transaction.get(context.db.doc(`users/${uid}`))).data();
+    if (!profile || profile.status === 'deleted') return;
+    writeDirectoryEntry(context, transaction, { ...profile, id: uid });
+  });
+}

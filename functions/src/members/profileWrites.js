@@ -1,0 +1,17 @@
+/** Server writes of a profile. Each also writes the directory entry, through the same `writer`. */
+import { buildDocument } from '../sync/syncedWrites.js';
+import { writeDirectoryEntry } from './directory.js';
+
+/** Creates the profile of an active member, and returns it with its `id`. */
+export function createProfile(context, writer, { uid, org, ...fields }) {
+  const profile = buildDocument(context, 'profile', {
+    ...fields,
+    orgId: org.id,
+    orgName: org.name,
+    status: 'active',
+  });
+  const member = { ...profile, id: uid };
+  writer.set(context.db.doc(`users/${uid}`), profile);
+  writeDirectoryEntry(context, writer, member);
+  return member;
+}

@@ -1,0 +1,38 @@
+import { collection, getDocs, query, where } from 'firebase/firestore';
+import { ACTORS, isAllowed, setUpRules } from '../support/rules.js';
+
+const rules = setUpRules();
+
+const MEMBER_GET = { owner: ['get'], otherMember: ['get'] };
+const ADMIN_READ = { admin: ['get', 'list'] };
+
+describe.each([
+  ['the org', 'orgs', { name: 'Example' }, { ...MEMBER_GET, admin: ['get'] }],
+  ['an active entry', 'orgs/org/members', { status: 'active' }, { ...MEMBER_GET, ...ADMIN_READ }],
+  ['a revoked entry', 'orgs/org/members', { status: 'revoked' }, ADMIN_READ],
+  ['an invitation', 'invitations', { orgId: 'org' }, { admin: ['get'] }],
+  ['an access request', 'accessRequests', { orgId: 'org' }, { admin: ['get'] }],
+])('%s', (_, collectionPath, data, operationsByActor) => {
+  test.each(ACTORS.map((actor) => [actor, operationsByActor[actor] ?? []]))(
+    '%s may run %j',
+    async (actor, operations) => {
+      expect(await rules.listAllowedOperations(actor, collectionPath, data, 'org')).toEqual(
+        operations,
+      );
+    },
+  );
+});
+
+test.each([
+  ['orgs/org/members', ['status', '==', 'active'], ['owner', 'otherMember', 'admin']],
+  ['invitations', ['orgId', '==', 'org'], ['admin']],
+  ['accessRequests', ['orgId', '==', 'org'], ['admin']],
+])('%s where %j can be listed by %j', async (collectionPath, filter, expectedActors) => {
+  const allowedActors = [];
+  for (const actor of ACTORS) {
+    const list = query(collection(rules.getDatabase(actor), collectionPath), where(...filter));
+    if (await isAllowed(getDocs(list))) allowedActors.push(actor);
+  }
+
+  expect(allowedActors).toEqual(expectedActors);
+});
