@@ -1,1 +1,5 @@
-export const SCRIPT_INDEXES = {};
+import { compareByField } from '../../utils/sortedArrays';
+
+export const SCRIPT_INDEXES = {
+  scripts: { byRecency: { getKeys: () => ['all'], compare: compareByField('updatedAt', 'desc') } },
+};

@@ -1,0 +1,30 @@
+const toPassages = (...texts) => texts.flat().map((text) => ({ text }));
+
+/**
+ * The searchable text of each kind of content, by collection. On-device search and the assistant
+ * both read it, so a new kind is one entry here. Every kind has a `title`, which is not a passage.
+ *
+ * - `getPassages(document, children)`: the text below the title, in reading order, as
+ *   `{ text, startSeconds }`. Only a passage of a recording has `startSeconds`.
+ * - `childCollections`: collections whose `parent` is this one. `children[name]` lists the
+ *   document's own that are not in Trash.
+ */
+export const SEARCHABLE_KINDS = {
+  notes: { getPassages: (note) => toPassages(note.bodyMd) },
+  tasks: {
+    childCollections: ['checklistItems', 'comments'],
+    getPassages: (task, { checklistItems, comments }) =>
+      toPassages(
+        task.description,
+        task.tags?.join(', '),
+        checklistItems.map((item) => item.text),
+        comments.map((comment) => comment.body),
+      ),
+  },
+  events: { getPassages: (event) => toPassages(event.location) },
+  scripts: { getPassages: (script) => toPassages(script.bodyMd) },
+};
+
+/** Returns the non-empty passages of `document`. */
+export const listPassages = (collection, document, children) =>
+  SEARCHABLE_KINDS[collection].getPassages(document, children).filter((passage) => passage.text);
