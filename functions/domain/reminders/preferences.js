@@ -1,0 +1,26 @@
+import { REMINDER_CHANNELS } from '../calendar/collections.js';
+
+export const DEFAULT_OFFSET_CHOICES = [0, 5, 10, 15, 30, 60, 120, 1440];
+
+/** The keys of the profile's `preferences` that enable each channel. */
+export const CHANNEL_PREFERENCE_KEYS = { push: 'hasPushReminders', email: 'hasEmailReminders' };
+
+const DEFAULT_PREFERENCES = {
+  hasPushReminders: true,
+  hasEmailReminders: false,
+  defaultReminderMinutes: 15,
+};
+
+/**
+ * Returns the `{ reminders, reminderChannels }` that the profile's `preferences` give to a new
+ * event or meeting, to tasks and to the events of a source.
+ */
+export function getDefaultReminders(preferences) {
+  const settings = { ...DEFAULT_PREFERENCES, ...preferences };
+  return {
+    reminders: [settings.defaultReminderMinutes],
+    reminderChannels: REMINDER_CHANNELS.filter(
+      (channel) => settings[CHANNEL_PREFERENCE_KEYS[channel]],
+    ),
+  };
+}
