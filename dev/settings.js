@@ -12,6 +12,8 @@ const PORT_NAMES = [
   'websocket',
   'eventarc',
   'tasks',
+  'media',
+  'models',
 ];
 
 /** A local stack uses consecutive ports, starting with the one that serves the app. */
