@@ -1,4 +1,3 @@
-import { noteMessages } from './messages/notes.js';
 import { I18n } from 'i18n-js';
 import { accessMessages } from './messages/access.js';
 import { assistantMessages } from './messages/assistant.js';
@@ -7,6 +6,7 @@ import { calendarMessages } from './messages/calendar.js';
 import { commonMessages } from './messages/common.js';
 import { dataRightsMessages } from './messages/dataRights.js';
 import { meetingMessages } from './messages/meetings.js';
+import { noteMessages } from './messages/notes.js';
 import { planningMessages } from './messages/planning.js';
 import { reminderMessages } from './messages/reminders.js';
 import { scriptMessages } from './messages/scripts.js';
