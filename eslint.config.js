@@ -132,7 +132,13 @@ module.exports = defineConfig([
   {
     files: ['**/*.test.js', 'tests/**'],
     extends: [jest.configs['flat/recommended']],
-    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect', 'expect*'] }] },
+    rules: {
+      'jest/no-standalone-expect': ['error', { additionalTestBlockFunctions: ['beforeEach'] }],
+      'jest/expect-expect': [
+        'error',
+        { assertFunctionNames: ['expect', 'expect*', 'waitForDocuments'] },
+      ],
+    },
   },
   { files: ['tests/support/**'], rules: { 'jest/no-export': 'off' } },
 ]);

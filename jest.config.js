@@ -21,6 +21,14 @@ const APP_PACKAGES = [
   'markdown-it',
 ];
 
+/** Metro bundles these sources. In the package's CommonJS build, Babel does not find the worklets. */
+const GESTURE_HANDLER_SOURCES = {
+  '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+  '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
+  '^react-native-gesture-handler/ReanimatedSwipeable$':
+    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+};
+
 /** Tests that render components run on the iOS and Android presets. All others run in Node. */
 const APP_TEST_DIRECTORIES = ['tests/acceptance', 'tests/screens', 'src/components', 'src/hooks'];
 
@@ -66,6 +74,7 @@ function createAppProject(platform) {
       `/node_modules/(?!(${[...ESM_PACKAGES, ...APP_PACKAGES].join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
+    moduleNameMapper: { ...preset.moduleNameMapper, ...GESTURE_HANDLER_SOURCES },
     setupFilesAfterEnv: ['<rootDir>/tests/support/app/setup.js'],
   };
 }

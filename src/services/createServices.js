@@ -1,5 +1,6 @@
 import { httpsCallable } from 'firebase/functions';
 import { createAuthService } from './createAuthService';
+import { createRemote } from './sync/createRemote';
 import { createSyncService } from './sync/createSyncService';
 
 /** Returns the `device` services together with those that are built on Firebase. */
@@ -13,6 +14,9 @@ export function createServices({ firebase: { auth, firestore, functions }, devic
     firestore,
     callFunction,
     auth: createAuthService({ auth, callFunction }),
-    sync: createSyncService({ ...device, firestore, callFunction }),
+    sync: createSyncService({
+      ...device,
+      connectRemote: (uid) => createRemote({ firestore, callFunction, uid }),
+    }),
   };
 }

@@ -115,7 +115,6 @@ export const SCENES = {
       capture,
       closeSheet,
       fillField,
-      findText,
       goBack,
       openTab,
       pressLabel,
@@ -127,14 +126,8 @@ export const SCENES = {
       await goBack();
       await page.getByRole('button', { name: `${t('due.lists.today')},` }).click();
       await capture('today');
-      const { x, y } = await findText(
-        localize('Send the revised NDA', 'Enviar el acuerdo revisado'),
-      ).boundingBox();
-      await page.mouse.move(x + 180, y + 10);
-      await page.mouse.down();
-      await page.mouse.move(x, y + 10, { steps: 10 });
-      await page.mouse.up();
-      await findText(t('tasks.chooseDate')).waitFor();
+      const title = localize('Send the revised NDA', 'Enviar el acuerdo revisado');
+      await pressLabel(t('due.rescheduleTask', { title }));
       await capture('reschedule');
       await closeSheet();
       await pressLabel(t('quickAdd.open'));
@@ -147,6 +140,18 @@ export const SCENES = {
         ),
       );
       await capture('quick-add');
+    },
+  },
+  swipe: {
+    async run({ t, page, localize, findText }) {
+      const title = findText(localize('Send the revised NDA', 'Enviar el acuerdo revisado'));
+      await title.hover();
+      const { x, y } = await title.boundingBox();
+      await page.mouse.move(x + 180, y + 10);
+      await page.mouse.down();
+      await page.mouse.move(x, y + 10, { steps: 10 });
+      await page.mouse.up();
+      await findText(t('tasks.chooseDate')).waitFor();
     },
   },
 };

@@ -1,10 +1,9 @@
 import { isCacheKey } from './createCacheStorage';
 import { createMemberStorage } from './createMemberStorage';
-import { createRemote } from './createRemote';
 import { createSyncEngine } from './createSyncEngine';
 
 /** Owns the sync engine and the storage of the signed-in member. Both are null while signed out. */
-export function createSyncService({ firestore, callFunction, storage, clock, createId }) {
+export function createSyncService({ connectRemote, storage, clock, createId }) {
   const service = {
     engine: null,
     memberStorage: null,
@@ -14,7 +13,7 @@ export function createSyncService({ firestore, callFunction, storage, clock, cre
       service.memberStorage = createMemberStorage({ storage, uid });
       service.engine = createSyncEngine({
         memberStorage: service.memberStorage,
-        remote: createRemote({ firestore, callFunction, uid }),
+        remote: connectRemote(uid),
         deviceClock: clock,
         streamId: createId(),
         listener,

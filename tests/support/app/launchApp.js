@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
@@ -20,12 +19,13 @@ export const server = globalThis.liveServer;
 const runningApps = new Set();
 afterEach(() => Promise.all([...runningApps].map((app) => app.kill())));
 
+const TestDateTimePicker = (props) => <View testID="date-time-picker" {...props} />;
 const TestWebView = (props) => <View testID="web-view" {...props} />;
 
 export function createPhone(overrides) {
   return createTestDevice({
     appName: randomUUID(),
-    DateTimePicker,
+    DateTimePicker: TestDateTimePicker,
     WebView: TestWebView,
     ...createReminderFakes(),
     ...createVoiceFakes(),

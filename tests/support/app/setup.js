@@ -11,7 +11,9 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 // Reanimated's Jest build of `scrollTo` only logs a warning.
-jest.mock('react-native-reanimated/src/platformFunctions/scrollTo', () => ({ scrollTo() {} }));
+jest.mock('react-native-reanimated/lib/module/platformFunctions/scrollTo', () => ({
+  scrollTo() {},
+}));
 require('react-native-reanimated').setUpTests();
 
 // @react-navigation/stack reads InteractionManager, whose getter logs a deprecation warning.
