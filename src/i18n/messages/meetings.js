@@ -1,1 +1,4 @@
-export const meetingMessages = { en: {}, es: {} };
+export const meetingMessages = {
+  en: { items: { meetings: { name: 'Meeting', trashed: 'Meeting moved to Trash' } } },
+  es: { items: { meetings: { name: 'Reunión', trashed: 'Reunión movida a la papelera' } } },
+};
