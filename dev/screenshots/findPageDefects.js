@@ -1,4 +1,4 @@
-/** Runs in the page. Returns a description of each unlabelled control, and of horizontal overflow. */
+/** Runs in the page. Returns a description of each unlabelled control, missing translation and horizontal overflow. */
 export function findPageDefects() {
   const controlSelector =
     'button, input, textarea, [role=button], [role=tab], [role=checkbox], [role=radio], [role=switch], [role=menuitem]';
@@ -14,6 +14,7 @@ export function findPageDefects() {
     ...unlabelledControls.map(
       (control) => `unlabelled control: ${control.outerHTML.slice(0, 160)}`,
     ),
+    ...(document.body.innerText.match(/\[missing .*?\]/g) ?? []),
     ...(hasOverflow ? ['horizontal overflow'] : []),
   ];
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
 import { TEST_ACCOUNTS, TEST_ORG } from '../seed/accounts.js';
 import { createActiveMember } from '../seed/createActiveMember.js';
 import { seedWorkspace } from '../seed/seedOnce.js';
@@ -30,6 +31,7 @@ async function createSceneAccount(context, { locale, workspace }) {
 export async function runScene({ browser, context, url, variant, sceneName, scene }) {
   const { workspace = 'seeded', run } = scene;
   const directory = `screenshots/${variant.locale}-${variant.theme}-${variant.width}`;
+  rmSync(`${directory}/${sceneName}-failure.png`, { force: true });
   const account = await createSceneAccount(context, { locale: variant.locale, workspace });
   const app = await openApp(browser, { url, ...variant });
   const defects = [];

@@ -57,8 +57,8 @@ const styles = StyleSheet.create({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACE.xs,
+    padding: SPACE.xs,
   },
-  tabHeader: { paddingLeft: SPACE.lg, paddingVertical: SPACE.sm },
+  tabHeader: { minHeight: 60, paddingLeft: SPACE.lg, paddingVertical: SPACE.sm },
   text: { flex: 1 },
 });

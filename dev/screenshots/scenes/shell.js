@@ -12,6 +12,7 @@ export const SCENES = {
       await fillField(t('auth.email'), account.email);
       await setOffline(true);
       await pressText(t('auth.sendCode'));
+      await findText(t('errors.unreachable')).waitFor();
       await capture('unreachable');
       await setOffline(false);
       await pressText(t('auth.sendCode'));

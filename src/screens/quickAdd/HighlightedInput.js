@@ -33,4 +33,4 @@ export function HighlightedInput({ value, ranges, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 56 } });
+const styles = StyleSheet.create({ input: { minHeight: 56, zIndex: 1 } });
