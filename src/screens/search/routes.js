@@ -1,1 +1,3 @@
-export const SEARCH_ROUTES = {};
+import { SearchScreen } from './SearchScreen';
+
+export const SEARCH_ROUTES = { Search: SearchScreen };
