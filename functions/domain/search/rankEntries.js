@@ -10,7 +10,9 @@ const WHOLE_WORDS_WEIGHT = 1;
 
 const NO_MATCH = -1;
 
-export const joinPassages = (passages) => passages.map((passage) => passage.text).join('\n');
+/** `join` would copy the text of a single passage. */
+export const joinPassages = (passages) =>
+  passages.length === 1 ? passages[0].text : passages.map((passage) => passage.text).join('\n');
 
 /** Returns the folded text of `document`, which a query scans. */
 export const createEntry = (collection, document, passages) => ({
