@@ -19,7 +19,7 @@ function listRanges(text, terms) {
   const foldedText = foldText(text);
   const ranges = [];
   for (const term of terms) {
-    for (let start = findTerm(foldedText, term); start !== -1; ) {
+    for (let start = findTerm(foldedText, term); start !== -1;) {
       const end = getMatchEnd(foldedText, term, start);
       ranges.push(toSourceRange(text, { start, end }));
       start = findTerm(foldedText, term, end);

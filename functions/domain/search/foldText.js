@@ -1,40 +1,46 @@
 /** Letters that have no Unicode decomposition, as they are typed on a keyboard that lacks them. */
 const LETTER_REPLACEMENTS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
 
-/** Matches each character that folding may change: not ASCII, nor unaccented Greek or Cyrillic. */
-const FOLDABLE_PATTERN = /[^\0-\x7fα-ρσ-ωа-ик-я]/g;
+/** Replaced first: most Spanish text is then ASCII, which a pattern rejects without scanning it. */
+const FREQUENT_CHARACTERS = ['\u0301', '\u0303', '¿'];
 
-const foldedCharacters = new Map();
+const NON_ASCII_PATTERN = /[^\0-\x7f]/;
+/** Lower-case Greek and Cyrillic letters never change, and would match at every index. */
+const REPLACEABLE_PATTERN = /[^\0-\x7fα-ρσ-ωа-я]/g;
+const NON_ASCII_CODE_POINT_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[^\0-\x7f]/g;
 
-function foldCharacter(character) {
-  if (!foldedCharacters.has(character)) {
-    const folded = character
-      .normalize('NFKD')
-      .toLowerCase()
-      .replace(/[\u0300-\u036f\u00ad]/g, '')
-      .replace(/./g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-      .replace(/[^\p{L}\p{N}\p{M}]/gu, ' ');
-    foldedCharacters.set(character, folded);
-  }
-  return foldedCharacters.get(character);
+function memoize(computeValue) {
+  const values = new Map();
+  return (key) => values.get(key) ?? values.set(key, computeValue(key)).get(key);
 }
+
+const getReplacement = memoize((character) => {
+  if (/[\u0300-\u036f\u00ad]/.test(character)) return '';
+  return LETTER_REPLACEMENTS[character] ?? character.replace(/[^\p{L}\p{N}\p{M}]/u, ' ');
+});
 
 /**
  * Returns `text` in lower case, without accents or ligatures. Punctuation and symbols outside ASCII
- * become spaces. One `replaceAll` per distinct character is about three times as fast on Hermes as
- * normalizing the text and removing its marks.
+ * become spaces. On Hermes, one `replaceAll` per distinct character is faster than a global pattern.
  */
 export function foldText(text) {
-  let folded = text.toLowerCase();
-  FOLDABLE_PATTERN.lastIndex = 0;
-  for (let match; (match = FOLDABLE_PATTERN.exec(folded));) {
-    const replacement = foldCharacter(match[0]);
+  if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
+  let folded = text.normalize('NFKD').toLowerCase();
+  for (const character of FREQUENT_CHARACTERS) {
+    if (folded.includes(character))
+      folded = folded.replaceAll(character, getReplacement(character));
+  }
+  REPLACEABLE_PATTERN.lastIndex = 0;
+  for (let match; (match = REPLACEABLE_PATTERN.exec(folded));) {
+    const replacement = getReplacement(match[0]);
     if (replacement === match[0]) continue;
     folded = folded.replaceAll(match[0], replacement);
-    FOLDABLE_PATTERN.lastIndex = match.index + replacement.length;
+    REPLACEABLE_PATTERN.lastIndex = match.index;
   }
   return folded;
 }
+
+const getFoldedLength = memoize((character) => foldText(character).length);
 
 /**
  * Converts the range `{ start, end }` of `foldText(text)` to a range of `text`. The result covers
@@ -43,16 +49,16 @@ export function foldText(text) {
 export function toSourceRange(text, { start, end }) {
   const range = { start, end };
   let lengthDelta = 0;
-  FOLDABLE_PATTERN.lastIndex = 0;
-  for (let match; (match = FOLDABLE_PATTERN.exec(text));) {
+  NON_ASCII_CODE_POINT_PATTERN.lastIndex = 0;
+  for (let match; (match = NON_ASCII_CODE_POINT_PATTERN.exec(text));) {
     const foldedStart = match.index - lengthDelta;
-    const foldedLength = foldCharacter(match[0]).length;
+    const foldedLength = getFoldedLength(match[0]);
     if (foldedStart > end || (foldedStart === end && foldedLength > 0)) break;
-    lengthDelta += 1 - foldedLength;
+    lengthDelta += match[0].length - foldedLength;
     if (foldedStart <= start) {
       range.start = start < foldedStart + foldedLength ? match.index : start + lengthDelta;
     }
-    range.end = Math.max(end + lengthDelta, match.index + 1);
+    range.end = Math.max(end + lengthDelta, match.index + match[0].length);
   }
   return range;
 }

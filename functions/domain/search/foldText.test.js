@@ -32,7 +32,7 @@ test.each([
 });
 
 test('the range of a word is right after any text', () => {
-  const textArbitrary = fc.string({ unit: fc.constantFrom(...'aÁß\u0301İΣς ﬁ…🙂Жй한') });
+  const textArbitrary = fc.string({ unit: fc.constantFrom(...'aÁß\u0301İΣς ﬁ…🙂𝐀Жй한') });
   fc.assert(
     fc.property(textArbitrary, textArbitrary, (before, after) => {
       const text = `${before} Xé ${after}`;

@@ -1,3 +1,6 @@
+import { listActionItems, listAgreements } from '../meetings/entries.js';
+import { listSegments } from '../voice/transcript.js';
+
 const toPassages = (...texts) => texts.flat().map((text) => ({ text }));
 
 /**
@@ -22,6 +25,22 @@ export const SEARCHABLE_KINDS = {
       ),
   },
   events: { getPassages: (event) => toPassages(event.location) },
+  meetings: {
+    getPassages: (meeting) =>
+      toPassages(
+        meeting.agendaMd,
+        meeting.minutesMd,
+        [...listAgreements(meeting), ...listActionItems(meeting)].map((entry) => entry.text),
+        meeting.location,
+      ),
+  },
+  voiceNotes: {
+    // The transcript comes first, so that a match in both it and the summary has a time.
+    getPassages: (voiceNote) => [
+      ...listSegments(voiceNote).map(({ text, startS }) => ({ text, startSeconds: startS })),
+      ...toPassages(voiceNote.summary),
+    ],
+  },
   scripts: { getPassages: (script) => toPassages(script.bodyMd) },
 };
 

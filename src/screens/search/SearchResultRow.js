@@ -15,7 +15,13 @@ function Spans({ spans, variant }) {
   const matchStyle = { backgroundColor: background };
   return spans.map(({ text, isMatch }, index) =>
     isMatch ? (
-      <Text key={index} testID="search-match" variant={variant} color={foreground} style={matchStyle}>
+      <Text
+        key={index}
+        testID="search-match"
+        variant={variant}
+        color={foreground}
+        style={matchStyle}
+      >
         {text}
       </Text>
     ) : (

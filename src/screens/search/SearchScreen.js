@@ -52,14 +52,18 @@ export function SearchScreen({ route }) {
 
   function handleEndReached() {
     if (page.results.length < request.limit) return;
- setRequest({ ...request, limit: request.limit + PAGE_SIZE });
+    setRequest({ ...request, limit: request.limit + PAGE_SIZE });
   }
 
   function renderContent() {
     if (!page && request.query) return <Skeleton rowCount={3} style={styles.skeleton} />;
     if (!page?.query.trim()) {
       return (
-        <EmptyState icon="magnify" title={t('search.introTitle')} message={t('search.introMessage')} />
+        <EmptyState
+          icon="magnify"
+          title={t('search.introTitle')}
+          message={t('search.introMessage')}
+        />
       );
     }
     return (

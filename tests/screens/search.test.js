@@ -1,0 +1,46 @@
+import { addTask } from '../support/app/board';
+import { launchSignedIn, server } from '../support/app/launchApp';
+
+async function openSearch() {
+  const member = await server.createMember();
+  const taskId = await addTask(member, { title: 'Draft the terms' });
+  await server.addDocument(member, 'comments', { taskId, body: 'Falta la cláusula de salida' });
+  await server.addDocument(member, 'notes', { notebookId: 'general', title: 'Clausulas' });
+  const app = await launchSignedIn(member);
+  await app.pressLabel('Search');
+  await app.fillField('Search everything', 'clausula');
+  await app.findByText('All 2');
+  return app;
+}
+
+test('a match in a comment is highlighted, and opens its task', async () => {
+  const app = await openSearch();
+  const matches = app.getAllByTestId('search-match').map((match) => match.props.children);
+  expect(matches).toEqual(['Clausula', 'cláusula']);
+
+  await app.pressText('Draft the terms');
+
+  expect(await app.findByDisplayValue('Draft the terms')).toBeTruthy();
+});
+
+test('a kind with no match offers the results of the others', async () => {
+  const app = await openSearch();
+  await app.pressText('Notes 1');
+  await app.fillField('Search everything', 'salida');
+  await app.findByText('No results');
+
+  await app.pressText('Show all results');
+
+  expect(await app.findByText('Draft the terms')).toBeTruthy();
+});
+
+test('search works after a restart with no connection', async () => {
+  const firstRun = await openSearch();
+  firstRun.device.setOnline(false);
+  const app = await firstRun.restart();
+
+  await app.pressLabel('Search');
+  await app.fillField('Search everything', '"de salida"');
+
+  expect(await app.findByText('Draft the terms')).toBeTruthy();
+});
