@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Leaves out the Paper components that the app does not import.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

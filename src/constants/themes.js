@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 
 export const FONT_FAMILIES = {
   regular: 'Inter_400Regular',
@@ -84,10 +84,11 @@ const DARK_PALETTE = {
   inversePrimary: '#1565C0',
 };
 
-function createTheme(baseTheme, palette) {
+/** PaperProvider adds the other MD3 values. Importing its themes here would bundle all of Paper. */
+function createTheme({ isDark, palette }) {
   const { surface } = palette;
   return {
-    ...baseTheme,
+    dark: isDark,
     fonts,
     colors: {
       ...palette,
@@ -128,5 +129,5 @@ function createTheme(baseTheme, palette) {
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE);
+export const LIGHT_THEME = createTheme({ isDark: false, palette: LIGHT_PALETTE });
+export const DARK_THEME = createTheme({ isDark: true, palette: DARK_PALETTE });
