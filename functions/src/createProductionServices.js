@@ -21,6 +21,7 @@ const settingsSchema = z.object({
   STORAGE_ACCESS_KEY_ID: z.string().min(1),
   STORAGE_SECRET_ACCESS_KEY: z.string().min(1),
   ...MODEL_SETTINGS,
+  APP_INSTALL_URL: z.url({ protocol: /^https$/ }).optional(),
   // Outlook refuses some values of this header.
   CALENDAR_USER_AGENT: z.string().default('Mozilla/5.0 (compatible; Pauta)'),
 });
@@ -30,6 +31,7 @@ export function createProductionServices(environment) {
   return {
     clock: { now: Date.now },
     secretKey: settings.SECRET_KEY,
+    appInstallUrl: settings.APP_INSTALL_URL,
     httpPolicy: { allowsLoopback: false, userAgent: settings.CALENDAR_USER_AGENT },
     modelClient: createModelClient(getModelOptions(settings)),
     objectStorage: createS3Storage({
