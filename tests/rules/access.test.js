@@ -1,5 +1,6 @@
-import { collection, getDocs, query, where } from 'firebase/firestore';
+import { collection, getDocs, onSnapshot, query, where } from 'firebase/firestore';
 import { ACTORS, isAllowed, setUpRules } from '../support/rules.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 const rules = setUpRules();
 
@@ -35,4 +36,22 @@ test.each([
   }
 
   expect(allowedActors).toEqual(expectedActors);
+});
+
+test('a listener that was open before a revocation receives no later write', async () => {
+  const notes = collection(rules.getDatabase('owner'), 'users/owner/notes');
+  const events = [];
+  const unsubscribe = onSnapshot(
+    notes,
+    (snapshot) => events.push(snapshot.size),
+    (error) => events.push(error.code),
+  );
+  await waitUntil(() => expect(events).toEqual([0]));
+
+  await rules.writeAsServer('users/owner', { orgId: 'org', role: 'member', status: 'revoked' });
+  await rules.writeAsServer('users/owner/notes/later', { title: 'Later' });
+
+  await waitUntil(() => expect(events).toHaveLength(2));
+  unsubscribe();
+  expect(events).toEqual([0, 'permission-denied']);
 });

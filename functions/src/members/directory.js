@@ -13,6 +13,15 @@ export async function listActiveMembers(context, orgId) {
   return docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
 }
 
+export const queryActiveAdmins = (context, orgId) =>
+  getDirectory(context, orgId).where('status', '==', 'active').where('role', '==', 'admin');
+
+/** Resolves to whether `member` is the only active admin of their org. */
+export async function isLastAdmin(context, transaction, member) {
+  const { docs } = await transaction.get(queryActiveAdmins(context, member.orgId).limit(2));
+  return docs.length === 1 && docs[0].id === member.id;
+}
+
 /** Copies the current display name, the only directory field that its owner writes. */
 export function copyDisplayName(context, uid) {
   return context.db.runTransaction(async (transaction) => {

@@ -1,5 +1,5 @@
 /** Server writes of a profile. Each also writes the directory entry, through the same `writer`. */
-import { buildDocument } from '../sync/syncedWrites.js';
+import { buildDocument, buildUpdate } from '../sync/syncedWrites.js';
 import { writeDirectoryEntry } from './directory.js';
 
 /** Creates the profile of an active member, and returns it with its `id`. */
@@ -14,4 +14,9 @@ export function createProfile(context, writer, { uid, org, ...fields }) {
   writer.set(context.db.doc(`users/${uid}`), profile);
   writeDirectoryEntry(context, writer, member);
   return member;
+}
+
+export function updateProfile(context, writer, member, changes) {
+  writer.update(context.db.doc(`users/${member.id}`), buildUpdate(context, changes));
+  writeDirectoryEntry(context, writer, { ...member, ...changes });
 }
