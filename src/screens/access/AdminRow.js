@@ -1,3 +1,17 @@
+import { useOrgList } from '../../hooks/useOrgList';
+import { useTranslation } from '../../hooks/useTranslation';
+import { MoreRow } from '../more/MoreRow';
+
 export function AdminRow() {
-  return null;
+  const { t } = useTranslation();
+  const count = useOrgList('requests').items.length;
+  return (
+    <MoreRow
+      icon="shield-account-outline"
+      title={t('admin.title')}
+      routeName="Admin"
+      subtitle={count > 0 ? t('admin.requestCount', { count }) : null}
+      tone={count > 0 ? 'primary' : 'neutral'}
+    />
+  );
 }

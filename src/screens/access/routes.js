@@ -1,1 +1,4 @@
-export const ACCESS_ROUTES = {};
+import { AdminScreen } from './AdminScreen';
+import { InviteScreen } from './InviteScreen';
+
+export const ACCESS_ROUTES = { Admin: AdminScreen, Invite: InviteScreen };
