@@ -10,7 +10,7 @@ export const MAX_NAME_LENGTH = 80;
 export const MAX_AGENDA_LENGTH = 20_000;
 export const MAX_MINUTES_LENGTH = 100_000;
 export const MAX_AGREEMENT_LENGTH = 1000;
-const MAX_ICS_UID_LENGTH = 1000;
+export const MAX_ICS_UID_LENGTH = 1000;
 
 /** A person whom the organizer plans to invite. `memberId` is a hint: the server resolves `email`. */
 export const inviteeSchema = z.object({

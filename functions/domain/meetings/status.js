@@ -18,9 +18,9 @@ export function hasMeetingEnded({ endAt, timeZone }, now) {
 /** The status of an open meeting whose invitations have been sent. */
 export const getSentStatus = (meeting, now) => (hasMeetingEnded(meeting, now) ? 'held' : 'invited');
 
-/** The attendees who were asked to sign the closed minutes. */
+/** The attendees who were asked to sign, less those who have since left the org without signing. */
 export const listSigners = (meeting) =>
-  listAttendees(meeting).filter(({ signStatus }) => signStatus !== 'none');
+  listAttendees(meeting).filter(({ signStatus }) => !['none', 'waived'].includes(signStatus));
 
 /** The status of closed minutes. With no signer they stay `minutes_closed`. */
 export function getClosedStatus(meeting) {
@@ -35,3 +35,6 @@ export function getDisplayStatus(meeting, now) {
   const isFinal = meeting.status === 'minutes_closed' && listSigners(meeting).length === 0;
   return isFinal ? 'final' : meeting.status;
 }
+
+/** An attendee who declined can still change their mind. */
+export const canSign = (attendee) => ['requested', 'declined'].includes(attendee?.signStatus);

@@ -1,7 +1,6 @@
+import { MAX_INVITATION_FILE_BYTE_COUNT } from '../../domain/meetings/schemas.js';
 import { createCalendarError } from '../icalendar/limits.js';
 import { readInvitation } from './invitationParsing/readInvitation.js';
-
-const MAX_FILE_BYTE_COUNT = 20 * 1024 * 1024;
 
 /** The content decides before the name, because mail and chat apps rename attachments. */
 function isCalendarFile(buffer, fileName) {
@@ -35,10 +34,10 @@ async function parseFile(buffer, { fileName, timeZone }) {
  * Throws an error whose `code` is `file_too_large` or `unreadable_invitation`.
  */
 export async function parseInvitation(buffer, { fileName, timeZone }) {
-  if (buffer.length > MAX_FILE_BYTE_COUNT) {
+  if (buffer.length > MAX_INVITATION_FILE_BYTE_COUNT) {
     throw createCalendarError(
       'file_too_large',
-      `File size ${buffer.length} exceeds ${MAX_FILE_BYTE_COUNT} bytes`,
+      `File size ${buffer.length} exceeds ${MAX_INVITATION_FILE_BYTE_COUNT} bytes`,
     );
   }
   try {
