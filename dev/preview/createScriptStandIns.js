@@ -1,3 +1,4 @@
+/** A browser window follows its own size, and has no orientation to unlock. */
 export function createScriptStandIns() {
-  return {};
+  return { display: { startPresenting() {}, stopPresenting() {} } };
 }

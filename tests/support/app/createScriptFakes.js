@@ -1,3 +1,3 @@
 export function createScriptFakes() {
-  return {};
+  return { display: { startPresenting: jest.fn(), stopPresenting: jest.fn() } };
 }
