@@ -13,7 +13,7 @@ async function openSeededScript({ localize, pressText }) {
 
 async function importFile({ t, page, pressLabel }, name, buffer) {
   const chooserPromise = page.waitForEvent('filechooser');
-  await pressLabel(t('scripts.import.title'));
+  await pressLabel(t('scripts.import.action'));
   await (await chooserPromise).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
 }
 
@@ -22,6 +22,7 @@ export const SCENES = {
     async run(app) {
       const { t, capture, pressLabel, setOffline } = app;
       await openScripts(app);
+      await app.page.getByText(t('scripts.slideCount', { count: 4 })).waitFor();
       await capture('list');
       await openSeededScript(app);
       await capture('editor');

@@ -8,10 +8,13 @@ const SNIPPET_LENGTH = 160;
 const LINE_MARKUP_PATTERN = /^(?:[ \t>]|(?:#+|[-*+]|\d+[.)]|\[[ xX]\])(?=\s))+|^[-|: ]{3,}$/gm;
 const INLINE_MARKUP_PATTERN = /\*+|~~|`+|\[\[|\]\]/g;
 
+/** A line that ends with no punctuation, such as a list item, gets a separator. */
 const removeMarkup = (markdown) =>
   markdown
     .replace(LINE_MARKUP_PATTERN, '')
     .replace(INLINE_MARKUP_PATTERN, '')
+    .trim()
+    .replace(/([^\s.,:;!?…|])[\s|]*\n/g, '$1 · ')
     .replace(/[\s|]+/g, ' ')
     .trim();
 

@@ -1,6 +1,12 @@
 import { listActionItems, listAgreements } from '../meetings/entries.js';
 import { listSegments } from '../voice/transcript.js';
 
+const IMAGE_PATTERN = /!\[[^[\]\n]*\]\([^()\s]*\)/g;
+
+/** An image, such as a canvas, has a generated label and URL that the member never wrote. */
+const removeImages = (markdown) =>
+  markdown?.includes('![') ? markdown.replace(IMAGE_PATTERN, '') : markdown;
+
 const toPassages = (...texts) => texts.flat().map((text) => ({ text }));
 
 /**
@@ -13,13 +19,13 @@ const toPassages = (...texts) => texts.flat().map((text) => ({ text }));
  *   document's own that are not in Trash.
  */
 export const SEARCHABLE_KINDS = {
-  notes: { getPassages: (note) => toPassages(note.bodyMd) },
+  notes: { getPassages: (note) => toPassages(removeImages(note.bodyMd)) },
   tasks: {
     childCollections: ['checklistItems', 'comments'],
     getPassages: (task, { checklistItems, comments }) =>
       toPassages(
         task.description,
-        task.tags?.join(', '),
+        task.tags?.map((tag) => `#${tag}`).join(' '),
         checklistItems.map((item) => item.text),
         comments.map((comment) => comment.body),
       ),

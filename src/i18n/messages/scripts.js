@@ -21,6 +21,7 @@ export const scriptMessages = {
           '# My talk\n\n- A first point\n- A second point\n\nThis paragraph is what you say. It scrolls in the teleprompter and stays off the slide.\n\n---\n\n# Next steps\n\n> A quote stands out.\n\nThe three hyphens above started this slide.',
       },
       import: {
+        action: 'Import',
         title: 'Import Word or PDF',
         reading: 'Step 1 of 2: reading the file…',
         converting: 'Step 2 of 2: uploading and making slides…',
@@ -92,6 +93,7 @@ export const scriptMessages = {
           '# Mi charla\n\n- Una primera idea\n- Una segunda idea\n\nEste párrafo es lo que dices. Avanza en el teleprónter y no sale en la diapositiva.\n\n---\n\n# Próximos pasos\n\n> Una cita destaca.\n\nLos tres guiones de arriba han empezado esta diapositiva.',
       },
       import: {
+        action: 'Importar',
         title: 'Importar Word o PDF',
         reading: 'Paso 1 de 2: leyendo el archivo…',
         converting: 'Paso 2 de 2: subiendo y creando las diapositivas…',

@@ -11,6 +11,7 @@ export function KindFilter({ countByCollection, selectedCollection, onSelect }) 
   const collections = Object.keys(SEARCHABLE_KINDS).filter(
     (collection) => countByCollection[collection] || collection === selectedCollection,
   );
+  if (collections.length === 0) return null;
 
   function renderChip(collection, count = 0) {
     return (

@@ -34,14 +34,9 @@ function NoResults({ page, onShowAll }) {
   );
 }
 
-/** The route's optional `collection` is the kind that is selected first. */
-export function SearchScreen({ route }) {
+export function SearchScreen() {
   const { t } = useTranslation();
-  const [request, setRequest] = useState({
-    query: '',
-    collection: route.params?.collection ?? null,
-    limit: PAGE_SIZE,
-  });
+  const [request, setRequest] = useState({ query: '', collection: null, limit: PAGE_SIZE });
   const page = useSearchPage(request);
   const listRef = useRef(null);
 

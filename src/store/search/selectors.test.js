@@ -54,7 +54,8 @@ describe('matching', () => {
     ['La facturación', 'factur', 'La <factur>ación'],
     ['¿Cuándo llega?', 'cuando', '¿<Cuándo> llega?'],
     ['The break clause', 'clause break', 'The <break clause>'],
-    ['The **break**\nclause', '"break clause"', 'The <break clause>'],
+    ['The **break** clause', '"break clause"', 'The <break clause>'],
+    ['- Rent\n- Deposit.\n\nNext', 'rent', '<Rent> · Deposit. Next'],
     ['The break clause', '«break clause»', 'The <break clause>'],
     ['The break clause', '“break cl', 'The <break cl>ause'],
     ['The fit out', 'fit-out', 'The <fit out>'],
@@ -72,6 +73,7 @@ describe('matching', () => {
     ['The clause to break', '"break clause"'],
     ['The break clauses', '"break clause"'],
     ['The breakclause', '"break clause"'],
+    ['![Canvas](canvas:4f2a)', 'canvas'],
     ['Any text', '  "" ... '],
   ])('%j does not match %s', (bodyMd, query) => {
     expect(listIds(createNoteState(bodyMd), query)).toEqual([]);

@@ -6,7 +6,6 @@ import { Button } from '../../../components/Button';
 import { CardSegment } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
-import { IconButton } from '../../../components/IconButton';
 import { List } from '../../../components/List';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { Skeleton } from '../../../components/Skeleton';
@@ -84,9 +83,11 @@ export function ScriptsScreen({ navigation }) {
 
   const header = (
     <Header title={t('more.scripts')}>
-      <IconButton
-        icon="file-import-outline"
-        label={t('scripts.import.title')}
+      <Button
+        variant="text"
+        isCompact
+        icon="tray-arrow-down"
+        label={t('scripts.import.action')}
         onPress={handlePickFile}
       />
     </Header>
