@@ -8,7 +8,7 @@ import {
   toLocalDateTime,
 } from '../dates.js';
 import { DAY_MS } from '../durations.js';
-import { listOccurrenceDates } from '../recurrence/occurrences.js';
+import { getNextOccurrenceDate, listOccurrenceDates } from '../recurrence/occurrences.js';
 
 /** Two time zones are at most 26 hours apart. */
 const ZONE_MARGIN_DAY_COUNT = 2;
@@ -61,4 +61,23 @@ export function listEventOccurrences(event, window) {
     .filter((date) => !event.excludedDates[date])
     .map((date) => buildOccurrence(event, firstStart, date))
     .filter((occurrence) => overlapsWindow(occurrence, window));
+}
+
+/**
+ * Returns the first occurrence of `event` on or after `minDate`. A series that has ended returns
+ * its first one.
+ */
+export function findEventOccurrence(event, minDate) {
+  const { startAt, endAt, recurrenceRule, excludedDates } = event;
+  if (!recurrenceRule) return { occurrenceDate: null, startAt, endAt };
+  const firstStart = toLocalDateTime(startAt, event.timeZone);
+
+  function findDate(fromDate) {
+    const series = { recurrenceRule, startDate: firstStart.date };
+    let date = getNextOccurrenceDate(series, addDays(fromDate, -1));
+    while (date && excludedDates[date]) date = getNextOccurrenceDate(series, date);
+    return date;
+  }
+  const date = findDate(minDate) ?? findDate(firstStart.date) ?? firstStart.date;
+  return buildOccurrence(event, firstStart, date);
 }

@@ -1,3 +1,12 @@
-export const CALENDAR_ROUTES = {};
+import { CalendarScreen } from './CalendarScreen';
+import { EventDetailScreen } from './event/EventDetailScreen';
+import { EventEditorScreen } from './event/EventEditorScreen';
+import { HolidaysScreen } from './holidays/HolidaysScreen';
 
-export const CALENDAR_TAB_ROUTES = { Empty: () => null };
+export const CALENDAR_ROUTES = {
+  EventDetail: EventDetailScreen,
+  EventEditor: EventEditorScreen,
+  Holidays: HolidaysScreen,
+};
+
+export const CALENDAR_TAB_ROUTES = { Calendar: CalendarScreen };

@@ -1,0 +1,108 @@
+import { addDays, getStartOfWeek, toLocalDateTime } from '../../../functions/domain/dates.js';
+import { createDateFormat } from '../../../src/i18n/createDateFormat.js';
+
+function formatWeekday({ locale }, weekdayIndex) {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const today = toLocalDateTime(Date.now(), timeZone).date;
+  const date = addDays(getStartOfWeek(today), weekdayIndex);
+  return createDateFormat(locale, timeZone, today).formatDate(date, 'long');
+}
+
+async function openView({ t, openTab, pressText }, view) {
+  await openTab('calendar');
+  await pressText(t(`calendar.views.${view}`));
+}
+
+/** Presses the button on the current page whose label starts with `text`. */
+const pressItem = ({ page }, text) =>
+  page
+    .getByRole('button', { name: new RegExp(`^${text},`) })
+    .last()
+    .click();
+
+async function swipeLeft({ page }) {
+  const { width } = page.viewportSize();
+  await page.mouse.move(width - 30, 420);
+  await page.mouse.down();
+  await page.mouse.move(60, 420, { steps: 8 });
+  await page.mouse.up();
+}
+
+export const SCENES = {
+  calendar: {
+    async run(app) {
+      const { t, page, capture, closeSheet, pressLabel } = app;
+      await capture('home');
+      await openView(app, 'month');
+      await capture('month');
+      await page
+        .getByRole('button', { name: /\d{4}$/ })
+        .last()
+        .click();
+      await capture('month-picker');
+      await closeSheet();
+      await openView(app, 'week');
+      await capture('week');
+      await swipeLeft(app);
+      await capture('next-week');
+      await pressLabel(t('calendar.goToToday'));
+      await pressItem(app, formatWeekday(app, 2));
+      await capture('day');
+      await openView(app, 'list');
+      await capture('list');
+    },
+  },
+  'calendar-empty': {
+    workspace: 'empty',
+    async run(app) {
+      const { t, page, capture, pressText } = app;
+      await openView(app, 'month');
+      await capture('month');
+      await openView(app, 'list');
+      await capture('list');
+      await openView(app, 'week');
+      await page.mouse.click(200, 420);
+      await pressText(t('common.save'));
+      await capture('new-event-error');
+    },
+  },
+  'calendar-event': {
+    async run(app) {
+      const { t, localize, capture, closeSheet, fillField, goBack, pressLabel, pressText } = app;
+      await openView(app, 'week');
+      await pressItem(app, localize('Site visit', 'Visita de obra'));
+      await capture('detail');
+      await pressLabel(t('event.edit'));
+      await capture('editor');
+      await pressText(t('schedule.timeZone'));
+      await fillField(t('schedule.searchTimeZones'), 'ne');
+      await capture('time-zone');
+      await closeSheet();
+      await pressText(t('common.save'));
+      await goBack();
+      await pressItem(app, 'Daily');
+      await pressLabel(t('event.delete'));
+      await capture('scope');
+    },
+  },
+  'calendar-holidays': {
+    async run(app) {
+      const { t, localize, capture, goBack, openTab, pressText } = app;
+      await openTab('more');
+      await pressText(t('settings.title'));
+      await pressText(t('holidays.title'));
+      await pressText(t('holidays.country'));
+      await capture('countries');
+      await pressText(localize('Spain', 'España'));
+      await pressText(t('holidays.region'));
+      await pressText('Comunidad de Madrid');
+      await app.findText(t('holidays.upcoming')).waitFor();
+      await capture('chosen');
+      await goBack();
+      await capture('settings');
+      await goBack();
+      await openView(app, 'month');
+      await capture('month');
+    },
+  },
+};
