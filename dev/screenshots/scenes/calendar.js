@@ -1,13 +1,3 @@
-import { addDays, getStartOfWeek, toLocalDateTime } from '../../../functions/domain/dates.js';
-import { createDateFormat } from '../../../src/i18n/createDateFormat.js';
-
-function formatWeekday({ locale }, weekdayIndex) {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  const today = toLocalDateTime(Date.now(), timeZone).date;
-  const date = addDays(getStartOfWeek(today), weekdayIndex);
-  return createDateFormat(locale, timeZone, today).formatDate(date, 'long');
-}
-
 async function openView({ t, openTab, pressText }, view) {
   await openTab('calendar');
   await pressText(t(`calendar.views.${view}`));
@@ -20,20 +10,22 @@ const pressItem = ({ page }, text) =>
     .last()
     .click();
 
+/** A mouse drag would end in a click, so this sends touches. */
 async function swipeLeft({ page }) {
-  const { width } = page.viewportSize();
-  await page.mouse.move(width - 30, 420);
-  await page.mouse.down();
-  await page.mouse.move(60, 420, { steps: 8 });
-  await page.mouse.up();
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await sendTouch('touchStart', [{ x: 330, y: 420 }]);
+  for (let x = 300; x >= 60; x -= 30) await sendTouch('touchMove', [{ x, y: 420 }]);
+  await sendTouch('touchEnd', []);
 }
 
 export const SCENES = {
   calendar: {
     async run(app) {
       const { t, page, capture, closeSheet, pressLabel } = app;
-      await capture('home');
       await openView(app, 'month');
+      await app.findText(app.localize('Portuguese class', 'Clase de portugués')).waitFor();
       await capture('month');
       await page
         .getByRole('button', { name: /\d{4}$/ })
@@ -46,10 +38,15 @@ export const SCENES = {
       await swipeLeft(app);
       await capture('next-week');
       await pressLabel(t('calendar.goToToday'));
-      await pressItem(app, formatWeekday(app, 2));
+      await page
+        .getByRole('button', { name: /^(Wednesday|Miércoles)/ })
+        .last()
+        .click();
       await capture('day');
       await openView(app, 'list');
       await capture('list');
+      await app.openTab('home');
+      await capture('home');
     },
   },
   'calendar-empty': {

@@ -6,6 +6,7 @@ import {
   overlapsWindow,
 } from '../../../functions/domain/calendar/occurrences';
 import { addDays, isDateOnly } from '../../../functions/domain/dates';
+import { isImported } from '../../../functions/domain/meetings/status';
 import { selectIndex, selectList } from '../documents/selectors';
 import { getValue } from '../documents/shardedMap';
 import { selectTimeZone } from '../session/selectors';
@@ -43,11 +44,13 @@ export const selectCalendarData = createSelector(
 const getOccurrenceKey = (event, { occurrenceDate }) =>
   occurrenceDate ? `${event.id}_${occurrenceDate}` : event.id;
 
+/** An imported meeting can be one occurrence of a series in the feed, which all share its UID. */
 function hasMeeting({ meetingsByUid, meetingsByEvent }, event, occurrence) {
   const feedMeetings = (event.externalUid && getValue(meetingsByUid, event.externalUid)) || [];
   const linkedMeetings = getValue(meetingsByEvent, getOccurrenceKey(event, occurrence)) ?? [];
-  return [...feedMeetings, ...linkedMeetings].some(
-    (meeting) => meeting.status !== 'cancelled' && meeting.startAt === occurrence.startAt,
+  return (
+    feedMeetings.some((meeting) => !isImported(meeting) || meeting.startAt === event.startAt) ||
+    linkedMeetings.some(({ status }) => status !== 'cancelled')
   );
 }
 

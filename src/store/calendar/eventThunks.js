@@ -69,10 +69,11 @@ const splitSeries = (event, occurrenceDate) => (dispatch, getState) => {
 /** Returns `{ fields, shiftDate }` that apply `changes` of one occurrence to its whole series. */
 function planSeriesChanges(event, occurrenceDate, changes) {
   const { startAt, endAt, timeZone, ...otherChanges } = changes;
-  if (changes.recurrenceRule === null) {
+  const isNewSeries = 'recurrenceRule' in changes && !hasEarlierOccurrence(event, occurrenceDate);
+  if (isNewSeries || changes.recurrenceRule === null) {
     const occurrence = findEventOccurrence(event, occurrenceDate);
     const interval = { startAt: occurrence.startAt, endAt: occurrence.endAt };
-    return { fields: { ...interval, ...changes, excludedDates: {} }, shiftDate: (date) => date };
+    return { fields: { ...interval, ...changes }, shiftDate: (date) => date };
   }
   if (!startAt) return { fields: changes, shiftDate: (date) => date };
   const { fields, shiftDate } = moveSeries(event, occurrenceDate, { startAt, endAt, timeZone });

@@ -82,6 +82,6 @@ export function EventForm({ form: { control, setFocus }, isNew, canRepeat }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, marginTop: SPACE.xs, marginBottom: SPACE.md },
+  card: { gap: SPACE.xs, marginTop: SPACE.xs, marginBottom: SPACE.md },
   error: { margin: SPACE.sm },
 });

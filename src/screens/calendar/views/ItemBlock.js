@@ -12,6 +12,12 @@ import { formatItemTimes, getItemColor, getItemIcon, getItemRoute } from '../ite
 
 const LINE_HEIGHT = 13;
 const DETAILED_HEIGHT = 42;
+const NARROW_LETTER_WIDTH = 5.8;
+
+/** A narrow block clips a long word at its edge, which reads better than breaking the word. */
+function getWordWidth(title) {
+  return Math.max(...title.split(/\s/).map((word) => word.length)) * NARROW_LETTER_WIDTH;
+}
 
 /** An item on the timeline, in a `frame` of absolute position. `isWide` adds its times and icon. */
 export function ItemBlock({ item, frame, isWide }) {
@@ -38,7 +44,7 @@ export function ItemBlock({ item, frame, isWide }) {
       style={[styles.frame, frame]}
     >
       <View style={[styles.block, isWide && styles.wideBlock, { backgroundColor }]}>
-        <View style={styles.text}>
+        <View style={[styles.text, isWide ? null : { minWidth: getWordWidth(item.title) }]}>
           <Text
             {...textProps}
             variant={isWide ? 'labelMedium' : 'labelSmall'}
