@@ -21,7 +21,6 @@ import { useReminderLabel } from '../../../hooks/useReminderLabel';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { deleteEvent } from '../../../store/calendar/eventThunks';
 import { showToast } from '../../../store/toasts/toastsSlice';
-import { SourceMeetingLink } from '../../meetings/SourceMeetingLink';
 import { ScopeSheet } from './ScopeSheet';
 
 function EventFields({ event, occurrence }) {
@@ -113,7 +112,6 @@ function EventDetail({ event, occurrence, navigation }) {
         {event.sourceId ? (
           <Banner tone="neutral" icon="lock-outline" message={t('event.readOnly')} />
         ) : null}
-        <SourceMeetingLink event={event} occurrence={occurrence} />
       </ScrollContent>
       {isChoosingScope ? (
         <ScopeSheet
