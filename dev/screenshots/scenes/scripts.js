@@ -59,6 +59,7 @@ export const SCENES = {
       await openScripts(app);
       await openSeededScript(app);
       await pressLabel(t('scripts.present'));
+      await capture('first');
       await pressLabel(t('presentation.next'));
       await capture('ready');
       await pressLabel(t('presentation.start'));
