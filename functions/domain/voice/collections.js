@@ -5,7 +5,10 @@ import { defineCollection } from '../sync/defineCollection.js';
 
 export const MAX_DURATION_S = 60 * 60;
 export const MAX_AUDIO_BYTE_COUNT = 64 * 1024 * 1024;
-export const MAX_CORRECTION_LENGTH = 2000;
+export const RECORDING_BIT_RATE = 32_000;
+const MAX_CORRECTION_LENGTH = 2000;
+
+export const PROPOSAL_KINDS = ['key_point', 'agreement', 'action_item'];
 
 export const correctionSchema = z.string().trim().min(1).max(MAX_CORRECTION_LENGTH);
 export const languageSchema = z.enum(LOCALES);
