@@ -1,1 +1,10 @@
-export const VOICE_ROUTES = {};
+import { VoiceNoteScreen } from './detail/VoiceNoteScreen';
+import { VoiceNotesScreen } from './list/VoiceNotesScreen';
+import { RecorderScreen } from './recorder/RecorderScreen';
+
+export const VOICE_ROUTES = {
+  VoiceNotes: VoiceNotesScreen,
+  /** Takes `{ voiceNoteId, startS }`. With `startS` it opens at that time, paused. */
+  VoiceNote: VoiceNoteScreen,
+  Recorder: { screen: RecorderScreen, options: { animation: 'slide_from_bottom' } },
+};

@@ -1,3 +1,76 @@
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { File, Paths } from 'expo-file-system';
+import { cancelScheduledNotificationAsync, scheduleNotificationAsync } from 'expo-notifications';
+import { Linking } from 'react-native';
+import { createRecorder } from './createRecorder';
+import { microphoneDriver } from './microphoneDriver';
+
+const PLAYER_UPDATE_INTERVAL_MS = 250;
+
+const getFile = (fileName) => new File(Paths.document, fileName);
+
+const audioFiles = {
+  getUri: async (fileName) => getFile(fileName).uri,
+  /** Resolves to 0 for a missing file. */
+  getByteCount: async (fileName) => getFile(fileName).size,
+  readBase64: (fileName) => getFile(fileName).base64(),
+  async remove(fileName) {
+    if (getFile(fileName).exists) getFile(fileName).delete();
+  },
+  /** Sends the file with PUT and resolves to the HTTP status. `onProgress` receives 0 to 1. */
+  async upload(fileName, url, onProgress) {
+    const { status } = await getFile(fileName).upload(url, {
+      httpMethod: 'PUT',
+      headers: { 'Content-Type': 'audio/aac' },
+      onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
+    });
+    return status;
+  },
+};
+
+/** `onStatus` receives `{ isLoaded, isPlaying, hasEnded, hasError, positionS }`. */
+async function openPlayer(uri, onStatus) {
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
+  const player = createAudioPlayer({ uri }, { updateInterval: PLAYER_UPDATE_INTERVAL_MS });
+  const subscription = player.addListener('playbackStatusUpdate', (status) =>
+    onStatus({
+      isLoaded: status.isLoaded,
+      isPlaying: status.playing,
+      hasEnded: status.didJustFinish,
+      hasError: Boolean(status.error),
+      positionS: status.currentTime,
+    }),
+  );
+  return {
+    play: () => player.play(),
+    pause: () => player.pause(),
+    seek: (positionS) => player.seekTo(positionS),
+    setSpeed: (speed) => player.setPlaybackRate(speed, 'high'),
+    close() {
+      subscription.remove();
+      player.pause();
+      player.remove();
+      player.release();
+    },
+  };
+}
+
+const recorderNotices = {
+  schedule: ({ id, title, body, delayS }) =>
+    scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body },
+      trigger: delayS > 0 ? { type: 'timeInterval', seconds: delayS } : null,
+    }),
+  cancel: cancelScheduledNotificationAsync,
+};
+
 export function createVoiceServices() {
-  return {};
+  return {
+    recorder: createRecorder(microphoneDriver),
+    audioFiles,
+    openPlayer,
+    recorderNotices,
+    openAppSettings: () => Linking.openSettings(),
+  };
 }

@@ -1,5 +1,8 @@
 import { selectPendingCount, selectRefusedEntries } from '../sync/syncSlice';
+import { selectUnsentRecordingCount } from '../voice/selectors';
 
-/** The count of changes that exist only on this device. */
+/** The count of changes and recordings that exist only on this device. */
 export const selectUnsentCount = (state) =>
-  selectPendingCount(state) + selectRefusedEntries(state).length;
+  selectPendingCount(state) +
+  selectRefusedEntries(state).length +
+  selectUnsentRecordingCount(state);

@@ -1,0 +1,88 @@
+import {
+  AudioModule,
+  AudioQuality,
+  IOSOutputFormat,
+  requestNotificationPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+} from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
+import { RECORDING_BIT_RATE } from '../../../functions/domain/voice/collections';
+
+const KEEP_AWAKE_TAG = 'recorder';
+const IS_ANDROID = Platform.OS === 'android';
+
+/** ADTS is readable up to its last frame after a kill. An MP4 file is not. */
+const RECORDING_OPTIONS = {
+  directory: 'document',
+  extension: '.aac',
+  sampleRate: 22_050,
+  numberOfChannels: 1,
+  bitRate: RECORDING_BIT_RATE,
+  isMeteringEnabled: true,
+  ...(IS_ANDROID
+    ? { outputFormat: 'aac_adts', audioEncoder: 'aac' }
+    : { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH }),
+};
+
+const setAudioMode = (mode) =>
+  setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix', ...mode });
+
+/** Android records behind a locked screen only while it can show a notification. */
+const requestBackgroundRecording = async () =>
+  !IS_ANDROID || Platform.Version < 33 || (await requestNotificationPermissionsAsync()).granted;
+
+/** The microphone of the phone, as the `driver` of `createRecorder`. */
+export const microphoneDriver = {
+  requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+
+  async open({ maxDurationS, continuesInBackground, onEnd }) {
+    const allowsBackgroundRecording = continuesInBackground && (await requestBackgroundRecording());
+    await setAudioMode({ allowsRecording: true, allowsBackgroundRecording });
+    const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+    try {
+      await recorder.prepareToRecordAsync();
+    } catch (error) {
+      recorder.release();
+      await setAudioMode({ allowsRecording: false, allowsBackgroundRecording: false });
+      throw error;
+    }
+    if (!allowsBackgroundRecording) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+    let isPaused = false;
+    const subscription = recorder.addListener(
+      'recordingStatusUpdate',
+      ({ isFinished, hasError }) => {
+        if (isFinished) onEnd({ isAtLimit: IS_ANDROID && !hasError && !isPaused });
+      },
+    );
+
+    return {
+      // The path of the document directory changes when the app is updated.
+      fileName: recorder.uri.split('/').slice(-2).join('/'),
+      readStatus: () => ({
+        isRecording: recorder.isRecording,
+        durationS: recorder.currentTime,
+        decibels: recorder.getStatus().metering,
+      }),
+      // Android runs no JavaScript timer in the background, so the limit must be native there.
+      record() {
+        isPaused = false;
+        recorder.record(
+          IS_ANDROID ? { forDuration: maxDurationS - recorder.currentTime } : undefined,
+        );
+      },
+      pause() {
+        isPaused = true;
+        recorder.pause();
+      },
+      async close() {
+        subscription.remove();
+        if (recorder.getStatus().canRecord) await recorder.stop();
+        recorder.release();
+        if (!allowsBackgroundRecording) await deactivateKeepAwake(KEEP_AWAKE_TAG);
+        await setAudioMode({ allowsRecording: false, allowsBackgroundRecording: false });
+      },
+    };
+  },
+};

@@ -1,0 +1,41 @@
+import { INBOX_PROJECT_ID } from '../../../functions/domain/tasks/collections';
+import { buildScheduleFields } from '../../../functions/domain/tasks/dueDates';
+import { getLastPosition } from '../../../functions/domain/tasks/positions';
+import { describeError } from '../../utils/describeError';
+import { callFunction } from '../callFunction';
+import { applyUndoableEdits, buildCreateEdit } from '../documents/edits';
+import { selectTimeZone } from '../session/selectors';
+import { selectColumn } from '../tasks/selectors';
+import { showToast } from '../toasts/toastsSlice';
+import { parseActionText } from './parseActionText';
+import { retryUpload } from './recordingThunks';
+import { selectUploads } from './voiceSlice';
+
+export const transcribeAgain = (voiceNoteId, lang) => (dispatch) =>
+  dispatch(callFunction('transcribeAgain', { voiceNoteId, lang })).catch((error) =>
+    dispatch(showToast({ messageKey: `errors.${describeError(error).reason}` })),
+  );
+
+/** Repeats the step that failed: the upload or the transcription. */
+export const retryVoiceNote =
+  ({ id, lang }) =>
+  (dispatch, getState) =>
+    dispatch(
+      selectUploads(getState())[id]?.state === 'failed'
+        ? retryUpload(id)
+        : transcribeAgain(id, lang),
+    );
+
+/** Adds a proposed action item to the Inbox. The task has the proposal's ID. */
+export const addProposedTask = (voiceNote, proposal) => (dispatch, getState) => {
+  const state = getState();
+  const { title, schedule } = parseActionText(voiceNote, proposal.text, selectTimeZone(state));
+  const edit = buildCreateEdit('tasks', proposal.id, {
+    title,
+    projectId: INBOX_PROJECT_ID,
+    status: 'todo',
+    position: getLastPosition(selectColumn(state, INBOX_PROJECT_ID, 'todo')),
+    ...buildScheduleFields(schedule, selectTimeZone(state)),
+  });
+  dispatch(applyUndoableEdits([edit], { messageKey: 'voice.taskAdded' }));
+};

@@ -1,0 +1,120 @@
+import { addDays, toLocalDateTime } from '../../functions/domain/dates';
+import { launchSignedIn, server } from '../support/app/launchApp';
+import {
+  addReadyVoiceNote,
+  listVoiceNotes,
+  openVoiceNote,
+  openVoiceNotes,
+} from '../support/app/voice';
+import { buildTranscriptionReply, scriptModelReplies } from '../support/models';
+import { waitUntil } from '../support/waitUntil';
+
+let member;
+beforeEach(async () => {
+  member = await server.createMember();
+});
+
+async function launchWithNote(fields) {
+  await addReadyVoiceNote(member, fields);
+  const app = await launchSignedIn(member);
+  await openVoiceNote(app);
+  return app;
+}
+
+const expectVoiceNote = (expectedFields) =>
+  waitUntil(async () => expect(await listVoiceNotes(member)).toMatchObject([expectedFields]));
+
+test('tapping a segment plays from it at the chosen speed, and the transcript follows', async () => {
+  const app = await launchWithNote();
+  const { speaker } = app.device;
+  await app.pressLabel('Speed: 1×');
+
+  await app.pressText('We agreed on a break clause.');
+  await app.findByLabelText('Pause');
+  expect(speaker).toMatchObject({ positionS: 10, speed: 1.25 });
+
+  speaker.update({ positionS: 21 });
+  expect(await app.findByRole('button', { selected: true, name: /floor plan/ })).toBeTruthy();
+});
+
+test('a correction is saved beside the server’s transcript', async () => {
+  const app = await launchWithNote();
+  await app.pressLabel('Correct the text at 00:00');
+  await app.fillField('What was said', 'We looked at the four-year lease.');
+  await app.pressText('Save');
+
+  expect(await app.findByText('We looked at the four-year lease.')).toBeTruthy();
+  await expectVoiceNote({ corrections: { 0: 'We looked at the four-year lease.' } });
+});
+
+test('renames a note', async () => {
+  const app = await launchWithNote();
+  await app.pressLabel('Options for Call with the landlord');
+  await app.pressText('Rename');
+  await app.fillField('Title', 'Lease call');
+  await app.pressText('Save');
+
+  await expectVoiceNote({ title: 'Lease call' });
+});
+
+test('choosing Spanish transcribes again, with a Spanish summary', async () => {
+  await scriptModelReplies(member.uid, 'transcription', [
+    buildTranscriptionReply('El alquiler sube en marzo.'),
+  ]);
+  const app = await launchWithNote();
+  await app.pressLabel('Options for Call with the landlord');
+  await app.pressText('Spoken language');
+  await app.pressText('Spanish');
+  await app.pressText('Transcribe again');
+
+  expect(await app.findByText('Summary: key sentences')).toBeTruthy();
+  await expectVoiceNote({ lang: 'es', summary: 'El alquiler sube en marzo.' });
+});
+
+test('a failed transcription is retried from the list', async () => {
+  await scriptModelReplies(member.uid, 'transcription', [
+    buildTranscriptionReply('The roof leaks.'),
+  ]);
+  await addReadyVoiceNote(member, {
+    status: 'failed',
+    failureReason: 'transcription_failed',
+    texts: [],
+  });
+  const app = await launchSignedIn(member);
+  await openVoiceNotes(app);
+  await app.findByText('Couldn’t transcribe this one');
+
+  await app.pressText('Retry');
+
+  expect(await app.findByText(/The roof leaks\./)).toBeTruthy();
+});
+
+test('silence says that no speech was detected', async () => {
+  const app = await launchWithNote({ texts: [], summary: '' });
+
+  expect(await app.findByText('No speech detected')).toBeTruthy();
+});
+
+test('a proposed task is added once, with the date that was said', async () => {
+  const app = await launchWithNote();
+  await app.pressText('Add task');
+  await app.findByText('View task');
+
+  const [{ createdAt }] = await listVoiceNotes(member);
+  const dueAt = addDays(toLocalDateTime(createdAt, member.timeZone).date, 1);
+  await waitUntil(async () =>
+    expect(await server.listDocuments(`users/${member.uid}/tasks`)).toMatchObject([
+      { title: 'Send the floor plan', projectId: 'inbox', dueAt },
+    ]),
+  );
+});
+
+test('a search result opens at its timestamp', async () => {
+  await addReadyVoiceNote(member);
+  const app = await launchSignedIn(member);
+  await app.pressLabel('Search');
+  await app.fillField('Search everything', 'floor plan');
+  await app.pressText(/Call with the landlord · 00:20/);
+
+  expect(await app.findByRole('button', { selected: true, name: /00:20/ })).toBeTruthy();
+});
