@@ -23,6 +23,7 @@ const CARET_CLEARANCE = MIN_TOUCH_SIZE + 32;
  * - `extraActions`: toolbar buttons `{ icon, label, onPress(editor) }`. Keep the array's identity.
  * - `renderAccessory(editor)`: an element above the toolbar. See `createEditor` and `useEditorState`.
  * - `onEdit({ partBefore, partAfter })`: a local edit, as the part of the text that holds it.
+ * - `onOverLimitChange(isOverLimit)`: text over the field's limit is kept on the device only.
  * - `ref`: receives `{ focus(), save() }`.
  */
 export function MarkdownEditor({
@@ -37,6 +38,7 @@ export function MarkdownEditor({
   extraActions,
   renderAccessory,
   onEdit,
+  onOverLimitChange,
   ref,
 }) {
   const { clock } = useServices();
@@ -57,6 +59,10 @@ export function MarkdownEditor({
   useEffect(() => {
     if (autoFocus) editor.requestFocus();
   }, [editor, autoFocus]);
+  const reportOverLimit = useEffectEvent((isOverLimit) => onOverLimitChange?.(isOverLimit));
+  useEffect(() => {
+    reportOverLimit(!isValid);
+  }, [isValid]);
   useImperativeHandle(ref, () => ({ focus: editor.requestFocus, save }));
 
   return (

@@ -43,6 +43,7 @@ export function MarkdownPreview({
   const [height, setHeight] = useState(INITIAL_HEIGHT);
   const [scrollOffset, setScrollOffset] = useState(null);
   const [page, setPage] = useState({});
+  const [viewKey, setViewKey] = useState(0);
 
   const canToggle = Boolean(onChange);
   const appearance = useMemo(
@@ -92,16 +93,22 @@ export function MarkdownPreview({
     else onAction(action);
   }
 
-  const reloadPage = () => setPage({});
+  /** The system can end a WebView's process to free memory, and on Android the view is then unusable. */
+  function replaceView() {
+    setViewKey(viewKey + 1);
+    setPage({});
+  }
 
   return (
     <View style={[styles.container, { height }, style]}>
       <WebView
+        key={viewKey}
         source={page.source}
         originWhitelist={ALL_ORIGINS}
         onShouldStartLoadWithRequest={isOwnPage}
         onMessage={handleMessage}
-        onContentProcessDidTerminate={reloadPage}
+        onContentProcessDidTerminate={replaceView}
+        onRenderProcessGone={replaceView}
         allowsLinkPreview={false}
         bounces={false}
         textZoom={100}

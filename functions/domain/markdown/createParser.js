@@ -1,13 +1,11 @@
 import MarkdownIt from 'markdown-it';
-import { parseWikilink, WIKILINK_SOURCE } from '../notes/wikilinkSyntax.js';
+import { matchWikilink, parseWikilink } from '../notes/wikilinkSyntax.js';
 
-const WIKILINK_PATTERN = new RegExp(WIKILINK_SOURCE, 'y');
 const CHECKBOX_PATTERN = /^\[([ xX])\](?:\s+|$)/;
 
 function readWikilink(state, isSilent) {
-  WIKILINK_PATTERN.lastIndex = state.pos;
-  const match = WIKILINK_PATTERN.exec(state.src);
-  if (!match || WIKILINK_PATTERN.lastIndex > state.posMax) return false;
+  const match = state.src[state.pos] === '[' && matchWikilink(state.src, state.pos);
+  if (!match || state.pos + match[0].length > state.posMax) return false;
   const link = parseWikilink(match[1]);
   if (!link.title && !link.heading) return false;
   if (!isSilent) Object.assign(state.push('wikilink', '', 0), { meta: link, content: match[0] });

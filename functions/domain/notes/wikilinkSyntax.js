@@ -3,7 +3,7 @@ import { getTitleKey } from './titles.js';
 /** Matches `[[title#heading|alias]]`, and captures the text between the brackets. */
 export const WIKILINK_SOURCE = '\\[\\[([^[\\]\\n]+)\\]\\]';
 
-const WIKILINK_PATTERN = new RegExp(WIKILINK_SOURCE, 'g');
+const WIKILINK_PATTERN = new RegExp(WIKILINK_SOURCE, 'y');
 
 /** In a table cell the alias separator is written `\|`. */
 const TARGET_END_PATTERN = /#|\\?\||$/;
@@ -21,11 +21,25 @@ export function parseWikilink(content) {
   return { title, heading, label, titleLength };
 }
 
-/** Returns the title key of everything in `markdown` that has a wikilink's form, code included. */
+/** Returns the match of `WIKILINK_SOURCE` that starts at `offset` of `text`, or null. */
+export function matchWikilink(text, offset) {
+  WIKILINK_PATTERN.lastIndex = offset;
+  return WIKILINK_PATTERN.exec(text);
+}
+
+/**
+ * Returns the title key of everything in `markdown` that has a wikilink's form, code included.
+ * It runs on every note at launch, and on Hermes `indexOf` scans faster than a regular expression.
+ */
 export function listCandidateLinkKeys(markdown) {
-  if (!markdown.includes('[[')) return [];
-  return (markdown.match(WIKILINK_PATTERN) ?? []).map((source) => {
-    const content = source.slice(2, -2);
-    return getTitleKey(content.slice(0, content.search(TARGET_END_PATTERN)));
-  });
+  const keys = [];
+  for (
+    let start = markdown.indexOf('[[');
+    start !== -1;
+    start = markdown.indexOf('[[', start + 1)
+  ) {
+    const content = matchWikilink(markdown, start)?.[1];
+    if (content) keys.push(getTitleKey(content.slice(0, content.search(TARGET_END_PATTERN))));
+  }
+  return keys;
 }

@@ -17,9 +17,13 @@ addEventListener('pointerdown', () => (hasInteracted = true));
 addEventListener('resize', restoreScrollOffset);
 restoreScrollOffset();
 
-new ResizeObserver(() => postAction({ type: 'height', height: document.body.offsetHeight })).observe(
-  document.body,
-);
+// A page under another screen has no layout, and keeps its last height.
+function postHeight() {
+  const height = document.body.offsetHeight;
+  if (height > 0) postAction({ type: 'height', height });
+}
+new ResizeObserver(postHeight).observe(document.body);
+postHeight();
 
 let scrollTimer;
 addEventListener('scroll', () => {
@@ -53,7 +57,7 @@ const EXPAND_MASK = buildMask(
 
 const buildStyles = ({ colors, fontScale, background }) => `
 html { -webkit-text-size-adjust: none; -webkit-tap-highlight-color: transparent; background: ${colors[background]}; }
-body { display: flow-root; margin: 0; color: ${colors.onSurface}; overflow-wrap: anywhere;
+body { display: flow-root; min-height: 1px; margin: 0; color: ${colors.onSurface}; overflow-wrap: anywhere;
   font: ${16 * fontScale}px / 1.56 Inter, -apple-system, Roboto, sans-serif; }
 p, ul, ol, pre, table, blockquote { margin: 0 0 12px; }
 body > :first-child { margin-top: 0; }
