@@ -36,8 +36,9 @@ match /users/{uid}/tombstones/{tombstoneId} {
 
 match /users/{uid}/outboxReceipts/{streamId} {
   function isValidReceipt(data) {
-    return data.keys().hasOnly(['lastSequence', 'expiresAt'])
+    return data.keys().hasOnly(['lastSequence', 'skippedSequences', 'expiresAt'])
       && data.lastSequence is int
+      && data.get('skippedSequences', []) is list
       && data.expiresAt is timestamp;
   }
 

@@ -23,8 +23,6 @@ export function createTestDevice(overrides = {}) {
     },
     localization: { getLanguageCodes: () => ['en'], getTimeZone: () => 'Europe/Madrid' },
     haptics: { playImpact() {}, playSuccess() {} },
-    clipboard: { copyText: jest.fn() },
-    files: { pickFile: jest.fn(), shareFile: jest.fn(), sharePdf: jest.fn() },
     ...overrides,
   };
 }

@@ -4,6 +4,7 @@ import {
   applyEdits,
   buildDeleteEdit,
   createDocument,
+  trashDocument,
   updateDocument,
 } from '../../src/store/documents/edits';
 import { createTestDevice } from '../support/createTestDevice';
@@ -122,6 +123,7 @@ describe('a task that another device deleted for good', () => {
 test('a deletion made offline does not discard an edit that the device has not seen', async () => {
   const app = await workspace.launchOffline();
   const otherApp = await workspace.launchOffline();
+  app.dispatch(trashDocument('tasks', 'task'));
   app.dispatch(applyEdits([buildDeleteEdit('tasks', 'task')]));
   otherApp.dispatch(updateDocument('tasks', 'task', { title: 'Still needed' }));
   await otherApp.synchronize();

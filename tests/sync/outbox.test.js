@@ -100,6 +100,20 @@ describe('a write that the rules refuse', () => {
     expect((await workspace.readDocument('tasks', 'otherTask')).priority).toBe('medium');
   });
 
+  test('keeps its text although storage was full at the refusal', async () => {
+    app.dispatch(setDescription('Refused text'));
+    app.dispatch(updateDocument('tasks', 'otherTask', { priority: 'low' }));
+    await app.waitForStorage();
+    app.device.storage.maxTotalLength = 0;
+    await app.synchronize();
+
+    const restartedApp = await app.restart();
+    await restartedApp.synchronize();
+
+    const [entry] = selectRefusedEntries(restartedApp.getState());
+    expect(listTypedTexts(entry.writes)).toEqual(['Refused text']);
+  });
+
   test('keeps its text across a restart', async () => {
     app.dispatch(setDescription('Refused text'));
     await app.synchronize();

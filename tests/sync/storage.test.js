@@ -38,6 +38,19 @@ describe('after one document fails to read', () => {
   });
 });
 
+test('a document edited after its eviction is there after an offline restart', async () => {
+  await workspace.addTask('task');
+  const app = await workspace.launchOffline();
+  app.device.storage.maxTotalLength = 0;
+  app.dispatch(createDocument('tasks', TASK_FIELDS));
+  await waitUntil(() => expect(app.getToastKey()).toBe('sync.storageFull'));
+  app.device.storage.maxTotalLength = Infinity;
+
+  app.dispatch(updateDocument('tasks', 'task', { priority: 'high' }));
+
+  expect((await app.restart()).getDocument('tasks', 'task').priority).toBe('high');
+});
+
 test('an unreadable outbox stops the start, and is sent once it reads again', async () => {
   const previousApp = await workspace.launchOffline();
   const taskId = previousApp.dispatch(createDocument('tasks', TASK_FIELDS));

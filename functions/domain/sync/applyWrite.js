@@ -86,7 +86,9 @@ export function applyWrite(currentDocument, write, entry) {
   if (!currentDocument) return unchangedResult;
 
   if (write.type === 'delete') {
-    const isEditedElsewhere = currentDocument.lastEntryId !== write.baseValues.lastEntryId;
+    const isEditedElsewhere = Object.entries(write.baseValues).some(
+      ([field, baseValue]) => !isEqual(currentDocument[field], baseValue),
+    );
     if (!isEditedElsewhere) return { document: null, conflicts: [] };
     return { document: currentDocument, conflicts: [{ isEditLatest: false }] };
   }

@@ -67,7 +67,7 @@ test('creating a document that exists changes nothing', () => {
 });
 
 test('a delete does not remove a document that was edited elsewhere meanwhile', () => {
-  const write = { type: 'delete', collection: 'tasks', baseValues: { lastEntryId: 'older-entry' } };
+  const write = { type: 'delete', collection: 'tasks', baseValues: { title: 'Older title' } };
 
   expect(applyWrite(task, write, LATER_ENTRY).document).toBe(task);
 });

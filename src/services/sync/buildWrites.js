@@ -30,15 +30,22 @@ function buildUpdate(edit, document) {
   return isEqual(changes, baseValues) ? null : { ...edit, changes, baseValues };
 }
 
+/** Replay deletes the document only if it still has the values that this device showed. */
+function buildDelete(edit, document) {
+  const fields = Object.keys(COLLECTION_REGISTRY[edit.collection].schema.shape);
+  return {
+    ...edit,
+    baseValues: Object.fromEntries(fields.map((field) => [field, document[field]])),
+  };
+}
+
 function buildWrite(edit, document) {
   if (edit.type === 'create') {
     return document
       ? null
       : { ...edit, changes: COLLECTION_REGISTRY[edit.collection].schema.parse(edit.changes) };
   }
-  if (edit.type === 'delete') {
-    return document ? { ...edit, baseValues: { lastEntryId: document.lastEntryId } } : null;
-  }
+  if (edit.type === 'delete') return document ? buildDelete(edit, document) : null;
   // An editor supplies `baseValues`. Its last text is kept even if the document has just been deleted.
   return document || edit.baseValues ? buildUpdate(edit, document ?? {}) : null;
 }

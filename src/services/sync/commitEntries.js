@@ -5,6 +5,7 @@ import { DAY_MS } from '../../../functions/domain/durations';
 import { parseDocumentKey } from './documentKeys';
 import { decodeSnapshot, getReference } from './firestoreDocuments';
 import { planCommit } from './planCommit';
+import { EMPTY_RECEIPT, isApplied, recordSequences } from './receipts';
 
 const METADATA_FIELDS = ['createdAt', 'updatedAt', 'fieldEditedAt', 'lastEntryId'];
 const RECEIPT_LIFETIME_MS = 365 * DAY_MS;
@@ -55,19 +56,19 @@ async function readDocuments(connection, transaction, documentKeys) {
  * `cachedDocuments` maps each written document key to the device's copy, or null.
  */
 export function commitEntries(connection, { entries, cachedDocuments, serverNow }) {
-  const { streamId, sequence: lastSequence } = entries.at(-1);
   const receiptReference = getReference(connection, {
     collection: 'outboxReceipts',
-    documentId: streamId,
+    documentId: entries[0].streamId,
   });
 
   return runTransaction(connection.firestore, async (transaction) => {
-    const [receipt, serverDocuments] = await Promise.all([
+    const [receiptSnapshot, serverDocuments] = await Promise.all([
       transaction.get(receiptReference),
       readDocuments(connection, transaction, [...cachedDocuments.keys()]),
     ]);
+    const receipt = { ...EMPTY_RECEIPT, ...receiptSnapshot.data() };
     const newEntries = entries
-      .filter((entry) => entry.sequence > (receipt.data()?.lastSequence ?? 0))
+      .filter((entry) => !isApplied(receipt, entry.sequence))
       .map((entry) => ({ ...entry, editedAt: Math.min(entry.editedAt, serverNow) }));
     const plan = planCommit({ entries: newEntries, serverDocuments, cachedDocuments });
 
@@ -84,7 +85,10 @@ export function commitEntries(connection, { entries, cachedDocuments, serverNow 
     }
     if (newEntries.length > 0) {
       transaction.set(receiptReference, {
-        lastSequence,
+        ...recordSequences(
+          receipt,
+          newEntries.map((entry) => entry.sequence),
+        ),
         expiresAt: new Date(serverNow + RECEIPT_LIFETIME_MS),
       });
     }

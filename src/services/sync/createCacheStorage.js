@@ -9,6 +9,8 @@ const STARTUP_PREFIX = `${CACHE_PREFIX}startup/`;
 /** Everything under these keys can be read from the server again. */
 export const isCacheKey = (key) => key.startsWith(CACHE_PREFIX);
 
+const getCollection = ([documentKey]) => parseDocumentKey(documentKey).collection;
+
 /**
  * Stores server documents, one key each, and the cursor of each collection.
  * Invariant: a stored cursor is never ahead of the stored documents.
@@ -18,6 +20,11 @@ export function createCacheStorage(memberStorage) {
   const incompleteCollections = new Set();
 
   const filterKeys = (storedKeys, prefix) => storedKeys.filter((key) => key.startsWith(prefix));
+
+  const writePairs = (pairs) =>
+    memberStorage.writeValues(
+      pairs.map(([documentKey, document]) => [DOCUMENT_PREFIX + documentKey, document]),
+    );
 
   async function readDocuments(keys) {
     const values = await memberStorage.readValues(keys);
@@ -50,17 +57,17 @@ export function createCacheStorage(memberStorage) {
 
     /** Stores `[documentKey, document]` pairs. A null document is removed. */
     async writeDocuments(pairs) {
-      const getCollection = ([documentKey]) => parseDocumentKey(documentKey).collection;
       const storablePairs = pairs.filter(
         (pair) => pair[1] === null || !evictedCollections.has(getCollection(pair)),
       );
-      const isStored = await memberStorage.writeValues(
-        storablePairs.map(([documentKey, document]) => [DOCUMENT_PREFIX + documentKey, document]),
-      );
+      const isStored = await writePairs(storablePairs);
       if (isStored) return;
       for (const pair of pairs)
         incompleteCollections.add(pair[1] === null ? 'tombstones' : getCollection(pair));
     },
+
+    restoreEvictedDocuments: (pairs) =>
+      writePairs(pairs.filter((pair) => evictedCollections.has(getCollection(pair)))),
 
     async writeCursor(collection, cursor) {
       await memberStorage.waitForWrites();

@@ -61,16 +61,26 @@ export function createDocumentCache({ cacheStorage, outbox, onChange }) {
     publishDocuments(pairs.map(([documentKey]) => documentKey));
   }
 
+  /** Publishes `documentKeys`, and drops the deleted ones that no pending write needs any more. */
+  function releaseDocuments(documentKeys) {
+    const deletedKeys = documentKeys.filter(
+      (key) => getServerDocument(key)?.isDeleted && !hasPendingWrites(key),
+    );
+    storeDocuments(deletedKeys.map((documentKey) => [documentKey, null]));
+    publishDocuments(documentKeys);
+  }
+
   return {
     getServerDocument,
     getVisibleDocument,
     hasPendingWrites,
     publishDocuments,
+    releaseDocuments,
 
     receiveStoredDocuments(pairs) {
       const newPairs = pairs.filter(([documentKey]) => !serverDocuments.has(documentKey));
       for (const [key, document] of newPairs) serverDocuments.set(key, addDefaults(key, document));
-      publishDocuments(newPairs.map(([documentKey]) => documentKey));
+      releaseDocuments(newPairs.map(([documentKey]) => documentKey));
     },
 
     receiveDocuments(collection, documents) {
@@ -91,10 +101,11 @@ export function createDocumentCache({ cacheStorage, outbox, onChange }) {
         const document = getServerDocument(documentKey);
         if (!isNewer(documentKey, syncedAt)) continue;
         deletionTimes.set(documentKey, syncedAt);
-        if (!document) continue;
         pairs.push([
           documentKey,
-          hasPendingWrites(documentKey) ? { ...document, syncedAt, isDeleted: true } : null,
+          document && hasPendingWrites(documentKey)
+            ? { ...document, syncedAt, isDeleted: true }
+            : null,
         ]);
       }
       storeAndPublish(pairs);
@@ -121,13 +132,13 @@ export function createDocumentCache({ cacheStorage, outbox, onChange }) {
       storeDocuments(pairs);
     },
 
-    /** Publishes `documentKeys` after entries that wrote them have left the outbox. */
-    releaseDocuments(documentKeys) {
-      const deletedKeys = documentKeys.filter(
-        (key) => getServerDocument(key)?.isDeleted && !hasPendingWrites(key),
-      );
-      storeDocuments(deletedKeys.map((documentKey) => [documentKey, null]));
-      publishDocuments(documentKeys);
+    /** Stores the server's version of edited documents, which an eviction can have removed. */
+    pinDocuments(documentKeys) {
+      const pairs = documentKeys.map((documentKey) => [
+        documentKey,
+        getServerDocument(documentKey),
+      ]);
+      cacheStorage.restoreEvictedDocuments(pairs.filter(([, document]) => document !== null));
     },
   };
 }

@@ -12,7 +12,8 @@ export function createReplayer({ outbox, cache, remote, serverClock, listener })
   let isReplaying = false;
   let timer = null;
   let failureCount = 0;
-  // After a batch is refused, its entries are sent one by one to find the refused one.
+  // The entries of a refused batch are sent again one by one. That finds the refused entry, and
+  // clears a refusal that another device's concurrent write caused.
   let suspectEntryCount = 0;
 
   async function commitBatch(entries) {
@@ -31,12 +32,12 @@ export function createReplayer({ outbox, cache, remote, serverClock, listener })
     if (conflicts.length > 0) listener.onConflicts(conflicts);
   }
 
-  async function handleRefusal(entries) {
+  async function handleRefusal(entries, isSecondRefusal) {
     // The rules also refuse every write of a revoked member, whose outbox must be kept.
     const profile = await remote.fetchProfile();
     if (profile?.status !== 'active') throw new Error('Replay refused: the member is not active');
     if (!isRunning) return;
-    if (entries.length > 1) {
+    if (!isSecondRefusal) {
       suspectEntryCount = entries.length;
       return;
     }
@@ -48,14 +49,15 @@ export function createReplayer({ outbox, cache, remote, serverClock, listener })
   async function replayOutbox() {
     await serverClock.waitForMeasurement();
     while (isRunning) {
-      const entries = outbox.takeBatch(suspectEntryCount > 0 ? 1 : Infinity);
+      const isSuspect = suspectEntryCount > 0;
+      const entries = outbox.takeBatch(isSuspect ? 1 : Infinity);
       if (entries.length === 0) return;
       suspectEntryCount = Math.max(suspectEntryCount - 1, 0);
       try {
         await commitBatch(entries);
       } catch (error) {
         if (!REFUSAL_CODES.includes(error.code)) throw error;
-        await handleRefusal(entries);
+        await handleRefusal(entries, isSuspect);
       }
       failureCount = 0;
     }

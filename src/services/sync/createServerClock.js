@@ -3,16 +3,16 @@ const OFFSET_KEY = 'clockOffset';
 /** The device's clock, corrected by the last measured offset from the server's. */
 export function createServerClock({ deviceClock, remote, memberStorage }) {
   let offsetMs = 0;
-  let measurement = Promise.resolve(false);
+  let measurement = Promise.resolve(null);
 
   async function measureOffset() {
-    try {
-      offsetMs = (await remote.fetchServerTime()) - deviceClock.now();
-    } catch {
-      return false;
-    }
+    const startedAt = deviceClock.now();
+    const serverTime = await remote.fetchServerTime().catch(() => null);
+    if (serverTime === null) return null;
+    offsetMs = serverTime - deviceClock.now();
     memberStorage.writeValues([[OFFSET_KEY, offsetMs]]);
-    return true;
+    // The device's clock can be set back during the request.
+    return Math.min(startedAt + offsetMs, serverTime);
   }
 
   return {
@@ -23,10 +23,9 @@ export function createServerClock({ deviceClock, remote, memberStorage }) {
     },
 
     /** Resolves to the server's time at the moment of this call, or null if it is unreachable. */
-    async measure() {
-      const startedAt = deviceClock.now();
+    measure() {
       measurement = measureOffset();
-      return (await measurement) ? startedAt + offsetMs : null;
+      return measurement;
     },
 
     waitForMeasurement: () => measurement,

@@ -109,7 +109,9 @@ export function createSyncEngine({ memberStorage, remote, deviceClock, streamId,
       const writes = buildWrites(edits, cache.getVisibleDocument);
       if (writes.length === 0) return writes;
       outbox.append(writes, serverClock.now());
-      cache.publishDocuments(listDocumentKeys([{ writes }]));
+      const documentKeys = listDocumentKeys([{ writes }]);
+      cache.pinDocuments(documentKeys);
+      cache.publishDocuments(documentKeys);
       replayer.scheduleReplay();
       return writes;
     },

@@ -25,6 +25,8 @@ const TestWebView = (props) => <View testID="web-view" {...props} />;
 export function createPhone(overrides) {
   return createTestDevice({
     appName: randomUUID(),
+    clipboard: { copyText: jest.fn() },
+    files: { pickFile: jest.fn(), shareFile: jest.fn(), sharePdf: jest.fn() },
     DateTimePicker: TestDateTimePicker,
     WebView: TestWebView,
     ...createReminderFakes(),

@@ -2,7 +2,7 @@ import { getCollectionPath } from '../../../functions/domain/collectionRegistry'
 import { buildDocument } from '../../../functions/src/sync/syncedWrites';
 import { createMember } from '../members';
 import { setUpServer } from '../server';
-import { launchStore } from './launchStore';
+import { killStores, launchStore } from './launchStore';
 
 export const TASK_FIELDS = {
   projectId: 'inbox',
@@ -44,5 +44,6 @@ export function setUpWorkspace() {
     server.context.clock.now = Date.now;
     workspace.member = await createMember(server.context);
   });
+  afterEach(killStores);
   return workspace;
 }
