@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { addTask } from '../support/app/board';
 import { launchSignedIn, server } from '../support/app/launchApp';
 
@@ -32,6 +33,48 @@ test('a kind with no match offers the results of the others', async () => {
   await app.pressText('Show all results');
 
   expect(await app.findByText('Draft the terms')).toBeTruthy();
+});
+
+test('a match in a transcript opens the voice note at its time', async () => {
+  const member = await server.createMember();
+  await server.addDocument(member, 'voiceNotes', {
+    title: 'Landlord',
+    durationS: 300,
+    lang: 'en',
+    status: 'ready',
+    summary: 'A call.',
+    summarySource: 'key_sentences',
+    proposals: [],
+    segments: [{ startS: 252, endS: 260, text: 'They accept a break clause.' }],
+  });
+  const app = await launchSignedIn(member);
+  await app.pressLabel('Search');
+  await app.fillField('Search everything', 'break');
+
+  await app.pressText('Landlord · 04:12');
+
+  await app.findByText('Transcript');
+  // The segment's timestamp and the player's position.
+  await waitFor(() => expect(app.getAllByText('04:12')).toHaveLength(2));
+});
+
+test('from the Notes search bar, a daily event shows its next date', async () => {
+  const member = await server.createMember();
+  await server.addDocument(member, 'events', {
+    title: 'Stand-up',
+    location: 'Kitchen',
+    startAt: '2020-01-06',
+    endAt: '2020-01-07',
+    timeZone: 'Europe/Madrid',
+    recurrenceRule: 'FREQ=DAILY',
+  });
+  const app = await launchSignedIn(member);
+  await app.openTab('Notes');
+  await app.pressText('Search notes and more');
+
+  await app.fillField('Search everything', 'kitchen');
+
+  expect(await app.findByText('Stand-up · Today')).toBeTruthy();
 });
 
 test('search works after a restart with no connection', async () => {

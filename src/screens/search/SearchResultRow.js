@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import { findEventOccurrence } from '../../../functions/domain/calendar/occurrences';
 import { toLocalDateTime } from '../../../functions/domain/dates';
 import { formatTimestamp } from '../../../functions/domain/voice/transcript';
 import { IconTile } from '../../components/IconTile';
@@ -35,14 +36,15 @@ export function SearchResultRow({ result }) {
   const { collection, document, titleSpans, snippetSpans, startSeconds } = result;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { timeZone, formatRelativeDate } = useDateFormat();
+  const { today, timeZone, formatRelativeDate } = useDateFormat();
   const { icon, tone, getRoute } = ITEM_KINDS[collection];
   const hasTimestamp = startSeconds !== undefined;
 
   function getTitleSuffix() {
     if (hasTimestamp) return ` · ${formatTimestamp(startSeconds)}`;
     if (!document.startAt) return null;
-    return ` · ${formatRelativeDate(toLocalDateTime(document.startAt, timeZone).date)}`;
+    const { startAt } = findEventOccurrence(document, today);
+    return ` · ${formatRelativeDate(toLocalDateTime(startAt, timeZone).date)}`;
   }
 
   function handlePress() {
