@@ -1,15 +1,17 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+import { ACCOUNT_COMMANDS } from './accountCommands.js';
 import { ORG_COMMANDS } from './orgCommands.js';
 
 /** Each command is `{ usage, schema, run(context, options) }`. `run` resolves to the text to print. */
-const COMMANDS = { ...ORG_COMMANDS };
+const COMMANDS = { ...ORG_COMMANDS, ...ACCOUNT_COMMANDS };
 
 const OPTIONS = {
   project: { type: 'string' },
   org: { type: 'string' },
   name: { type: 'string' },
   email: { type: 'string' },
+  to: { type: 'string' },
   locale: { type: 'string' },
   domain: { type: 'string', multiple: true },
   default: { type: 'boolean' },
