@@ -1,6 +1,7 @@
 import { CALLABLES } from '../../functions/src/features.js';
 import { copyDisplayName, listActiveMembers } from '../../functions/src/members/directory.js';
 import { ACCESS_REQUEST, setUpOrg } from '../support/access.js';
+import { createTestMeeting } from '../support/meetings.js';
 import { createMember } from '../support/members.js';
 import { buildRejection, setUpServer } from '../support/server.js';
 
@@ -111,6 +112,21 @@ test('a revoked member is refused at once and leaves the active directory', asyn
     buildRejection('permission_denied'),
   );
   expect(await listActiveMembers(server.context, 'studio')).toHaveLength(1);
+});
+
+test('closed minutes stop waiting for a revoked member', async () => {
+  const member = await fixture.addMember();
+  const meeting = await createTestMeeting(server, {
+    organizer: fixture.admin,
+    people: [member],
+    minutesMd: 'We chose the supplier.',
+  });
+  await meeting.send();
+  await meeting.close();
+
+  await updateMember(member, { status: 'revoked' });
+
+  expect((await meeting.read()).attendees[member.uid].signStatus).toBe('waived');
 });
 
 test('a restored member is told once and can sign in', async () => {

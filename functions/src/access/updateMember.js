@@ -1,5 +1,6 @@
 import { createCallableError } from '../callables/createCallableError.js';
 import { enqueueMail } from '../mail/enqueueMail.js';
+import { waiveSignatures } from '../meetings/memberRemoval.js';
 import { isLastAdmin } from '../members/directory.js';
 import { getMember } from '../members/getMember.js';
 import { updateProfile } from '../members/profileWrites.js';
@@ -21,5 +22,6 @@ export async function updateMember(context, { data: { uid, changes }, member: ad
     if (member.status === 'revoked' && status === 'active')
       enqueueMail(context, transaction, { template: 'accessRestored', to: member.email });
   });
+  if (changes.status === 'revoked') await waiveSignatures(context, uid);
   return {};
 }
