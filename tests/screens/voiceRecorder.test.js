@@ -70,7 +70,7 @@ test('warns before 60 minutes, saves by itself, and continues with one tap', asy
   expect([...recorderNotices.notices.values()]).toMatchObject([
     { title: '5 minutes left', delayS: 55 * 60 },
   ]);
-  await app.findByText(/At 60 minutes the recording saves by itself/);
+  await app.findAllByText(/At 60 minutes the recording saves by itself/);
 
   microphone.speak(4 * 60);
   await app.pressText('Continue in a new note');

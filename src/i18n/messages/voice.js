@@ -172,7 +172,7 @@ export const voiceMessages = {
     voice: {
       title: 'Notas de voz',
       record: 'Grabar una nota de voz',
-      defaultTitle: 'Grabación, %{date}, %{time}',
+      defaultTitle: 'Grabación del %{date}, %{time}',
       emptyTitle: 'Aún no hay notas de voz',
       emptyMessage:
         'Toca el botón rojo y habla. Tendrás la transcripción y un resumen, aunque grabes sin conexión.',

@@ -62,12 +62,15 @@ export const microphoneDriver = {
       fileName: recorder.uri.split('/').slice(-2).join('/'),
       readStatus: () => ({
         isRecording: recorder.isRecording,
-        durationS: recorder.currentTime,
+        // iOS reports NaN for a recorder that is not running.
+        durationS: recorder.currentTime || 0,
         decibels: recorder.getStatus().metering,
       }),
       // Android runs no JavaScript timer in the background, so the limit must be native there.
       record() {
         isPaused = false;
+        // After a call, iOS can still count a halted recorder as recording, and would ignore `record`.
+        if (recorder.getStatus().isRecording) recorder.pause();
         recorder.record(
           IS_ANDROID ? { forDuration: maxDurationS - recorder.currentTime } : undefined,
         );

@@ -5,6 +5,7 @@ import { createDateFormat } from '../../i18n/createDateFormat';
 import { selectDocument } from '../documents/selectors';
 import { selectLocale, selectTimeZone } from '../session/selectors';
 import { selectSessionStatus, selectSignOutReason } from '../session/sessionSlice';
+import { showToast } from '../toasts/toastsSlice';
 import { createVoiceNote, removeRecording, storeRecording } from './recordingThunks';
 import { selectIsCapturing } from './selectors';
 import {
@@ -15,7 +16,7 @@ import {
   selectRecordings,
 } from './voiceSlice';
 
-export const LIMIT_WARNING_S = 5 * 60;
+export const WARNING_TIME_S = MAX_DURATION_S - 5 * 60;
 
 const WARNING_NOTICE_ID = 'recorder-limit-warning';
 
@@ -23,7 +24,7 @@ function buildNoteFields(state, { meetingId, now }) {
   const locale = selectLocale(state);
   const timeZone = selectTimeZone(state);
   const { date, time } = toLocalDateTime(now, timeZone);
-  const dateText = createDateFormat(locale, timeZone, date).formatDate(date, 'short');
+  const dateText = createDateFormat(locale, timeZone, date).formatDate(date, 'withYear');
   const meeting = meetingId && selectDocument(state, 'meetings', meetingId);
   const title = meeting?.title ?? i18n.t('voice.defaultTitle', { locale, date: dateText, time });
   return { title, lang: locale, meetingId };
@@ -47,16 +48,23 @@ const cancelWarning =
 export const receiveRecorderStatus =
   ({ isRecording, isInterrupted, durationS }) =>
   (dispatch, getState) => {
-    const { phase: previousPhase, voiceNoteId } = selectRecorder(getState());
+    const {
+      phase: previousPhase,
+      durationS: previousDurationS,
+      voiceNoteId,
+    } = selectRecorder(getState());
     if (!voiceNoteId || previousPhase === 'saving') return;
     const pausedPhase = isInterrupted ? 'interrupted' : 'paused';
     const phase = isRecording ? 'recording' : pausedPhase;
     const wholeDurationS = Math.floor(durationS);
-    if (phase === previousPhase && wholeDurationS === selectRecorder(getState()).durationS) return;
+    if (phase === previousPhase && wholeDurationS === previousDurationS) return;
     dispatch(recorderChanged({ phase, durationS: wholeDurationS }));
+    if (previousDurationS < WARNING_TIME_S && wholeDurationS >= WARNING_TIME_S) {
+      dispatch(showToast({ messageKey: 'voice.notices.warning.body' }));
+    }
     if (phase === previousPhase) return;
 
-    const delayS = MAX_DURATION_S - LIMIT_WARNING_S - wholeDurationS;
+    const delayS = WARNING_TIME_S - wholeDurationS;
     const needsWarning = isRecording && delayS > 0;
     dispatch(
       needsWarning
@@ -84,7 +92,7 @@ const handleRecorderEnd =
 /** Does nothing while a recording is in progress. */
 export const startRecording =
   ({ meetingId = null } = {}) =>
-  async (dispatch, getState, { recorder, clock, createId, haptics }) => {
+  async (dispatch, getState, { recorder, audioFiles, clock, createId, haptics }) => {
     if (!['idle', 'denied', 'failed'].includes(selectRecorder(getState()).phase)) return;
     dispatch(endedRecordingChanged(null));
     dispatch(recorderReset({ phase: 'starting', meetingId }));
@@ -99,6 +107,12 @@ export const startRecording =
         continuesInBackground: true,
         onEnd: (result) => dispatch(handleRecorderEnd(result)),
       });
+      // The session ended while the microphone was opening.
+      if (selectRecorder(getState()).phase !== 'starting') {
+        await recorder.stop();
+        await audioFiles.remove(fileName);
+        return;
+      }
       const id = createId();
       const fields = buildNoteFields(getState(), { meetingId, now: clock.now() });
       dispatch(recorderChanged({ voiceNoteId: id }));

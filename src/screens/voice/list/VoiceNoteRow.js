@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { IconTile } from '../../../components/IconTile';
 import { LinkButton } from '../../../components/LinkButton';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
+import { SPACE } from '../../../constants/layout';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { useVoiceNoteCaption } from '../useVoiceNoteCaption';
 import { useVoiceNoteStatus } from '../useVoiceNoteStatus';
@@ -24,7 +26,11 @@ export function VoiceNoteRow({ voiceNote, title = voiceNote.title, hasPreview = 
             {label}
           </Text>
         ),
-        endControl: <LinkButton label={t('common.retry')} onPress={retry} />,
+        endControl: (
+          <View style={styles.retry}>
+            <LinkButton label={t('common.retry')} onPress={retry} />
+          </View>
+        ),
       };
     }
     if (status !== 'ready')
@@ -43,3 +49,5 @@ export function VoiceNoteRow({ voiceNote, title = voiceNote.title, hasPreview = 
     />
   );
 }
+
+const styles = StyleSheet.create({ retry: { paddingHorizontal: SPACE.sm } });

@@ -12,7 +12,7 @@ import { Text } from '../../../components/Text';
 import { RADIUS, SPACE } from '../../../constants/layout';
 import { useServices } from '../../../hooks/useServices';
 import { useTranslation } from '../../../hooks/useTranslation';
-import { discardRecording, LIMIT_WARNING_S } from '../../../store/voice/recorderThunks';
+import { discardRecording, WARNING_TIME_S } from '../../../store/voice/recorderThunks';
 import { selectIsCapturing } from '../../../store/voice/selectors';
 import { selectRecorder } from '../../../store/voice/voiceSlice';
 import { LargeRecordButton } from '../LargeRecordButton';
@@ -34,7 +34,7 @@ export function RecorderPanel({ onStop }) {
   function renderBanner() {
     if (phase === 'interrupted')
       return <Banner tone="warning" icon="phone-paused" message={t('voice.interruptedMessage')} />;
-    if (remainingS > LIMIT_WARNING_S) return null;
+    if (durationS < WARNING_TIME_S) return null;
     return <Banner tone="warning" icon="timer-sand" message={t('voice.notices.warning.body')} />;
   }
 
