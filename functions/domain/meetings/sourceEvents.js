@@ -2,5 +2,5 @@
 export function getSourceEventKey(event, { occurrenceDate }) {
   const date = event.seriesDate ?? occurrenceDate;
   const eventId = event.seriesId ?? event.id;
-  return date ? `${eventId}/${date}` : eventId;
+  return date ? `${eventId}_${date}` : eventId;
 }

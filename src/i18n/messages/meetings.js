@@ -1,4 +1,4 @@
-export const meetingMessages = {
-  en: { items: { meetings: { name: 'Meeting', trashed: 'Meeting moved to Trash' } } },
-  es: { items: { meetings: { name: 'Reunión', trashed: 'Reunión movida a la papelera' } } },
-};
+import { englishMeetingMessages } from './meetings/en.js';
+import { spanishMeetingMessages } from './meetings/es.js';
+
+export const meetingMessages = { en: englishMeetingMessages, es: spanishMeetingMessages };

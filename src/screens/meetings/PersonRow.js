@@ -1,0 +1,32 @@
+import { Avatar } from '../../components/Avatar';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { useTranslation } from '../../hooks/useTranslation';
+import { getPersonName } from './getPersonName';
+
+/** A person's avatar, name and address. `detail` replaces the address. */
+export function PersonRow({ person, detail, ...props }) {
+  const { t } = useTranslation();
+  const name = getPersonName(t, person);
+  return (
+    <ListRow
+      {...props}
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={detail ?? (name === person.email ? null : person.email)}
+    />
+  );
+}
+
+export function RemovePersonButton({ person, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      icon="close"
+      size={20}
+      color="onSurfaceVariant"
+      label={t('meetings.attendees.removeNamed', { name: getPersonName(t, person) })}
+      onPress={onPress}
+    />
+  );
+}
