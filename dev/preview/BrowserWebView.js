@@ -22,9 +22,11 @@ export function BrowserWebView({ source, onMessage, style }) {
     return () => controller.abort();
   }, []);
 
+  // Chromium leaves a frame blank if it navigates while its screen is hidden, so each page gets its own.
   return (
     <View style={[{ flex: 1 }, style]}>
       <iframe
+        key={source.html}
         ref={frameRef}
         title="WebView"
         sandbox={onMessage ? 'allow-scripts' : ''}

@@ -1,6 +1,7 @@
+import { mergeText } from '../sync/mergeText.js';
 import { createUndoHistory } from './createUndoHistory.js';
 import { continueList } from './formatting.js';
-import { getSegmentOffset, isSplittable, locateSelection, splitIntoSegments } from './segments.js';
+import { getSegmentOffset, isSplittable, locateSelection, realignSegments } from './segments.js';
 import { createCaret, findChange, mapOffset, replaceRange } from './textChanges.js';
 
 /** Typing after a pause this long starts a new undo step. */
@@ -9,8 +10,16 @@ const UNDO_PAUSE_MS = 1000;
 /** Android can report a Backspace key after the change that it made. */
 const LATE_KEY_PRESS_MS = 100;
 
-function buildLayout(text, selection) {
-  const segments = splitIntoSegments(text);
+/** A keystroke can reach JavaScript this long after its input's text was replaced. */
+const LATE_CHANGE_MS = 1000;
+
+function getChangeLength(previousText, text) {
+  const { start, previousEnd, end } = findChange(previousText, text);
+  return previousEnd + end - 2 * start;
+}
+
+function buildLayout(previousSegments, text, selection) {
+  const segments = realignSegments(previousSegments, text);
   return { text, segments, ...locateSelection(segments, selection) };
 }
 
@@ -24,8 +33,9 @@ export function createEditor({ text: initialText, clock }) {
   const listeners = new Set();
   const inactiveSelections = new Map();
   let lastTypingTime = -Infinity;
+  let replacedSegment = { text: '', time: -Infinity };
   let state = {
-    ...buildLayout(initialText, createCaret(initialText.length)),
+    ...buildLayout([], initialText, createCaret(initialText.length)),
     ...history.getAvailability(),
     isFocused: false,
     isSelectionPending: false,
@@ -47,7 +57,7 @@ export function createEditor({ text: initialText, clock }) {
     const text = segments.join('\n');
     const changes = { text, segments, activeIndex, selection: draft.selection, isSelectionPending };
     if (isSplittable(draft.text)) {
-      Object.assign(changes, buildLayout(text, getTextSelection(changes)));
+      Object.assign(changes, buildLayout(segments, text, getTextSelection(changes)));
       changes.isSelectionPending = true;
     }
     const partBefore = state.segments[activeIndex];
@@ -62,9 +72,20 @@ export function createEditor({ text: initialText, clock }) {
   function replaceText(text, caretOffset = findChange(state.text, text).end) {
     lastTypingTime = -Infinity;
     updateState(
-      { ...buildLayout(text, createCaret(caretOffset)), isSelectionPending: true },
+      { ...buildLayout(state.segments, text, createCaret(caretOffset)), isSelectionPending: true },
       { text, partBefore: state.text, partAfter: text },
     );
+  }
+
+  /** A keystroke made before `receiveText` reached the input would otherwise revert what it received. */
+  function mergeLateChange(currentText, typedText) {
+    const { text: baseText, time } = replacedSegment;
+    const isLate =
+      clock.now() - time < LATE_CHANGE_MS &&
+      getChangeLength(baseText, typedText) < getChangeLength(currentText, typedText);
+    if (!isLate) return typedText;
+    replacedSegment = { text: typedText, time };
+    return mergeText({ baseText, preferredText: typedText, otherText: currentText }).text;
   }
 
   return {
@@ -75,8 +96,9 @@ export function createEditor({ text: initialText, clock }) {
       return () => listeners.delete(listener);
     },
 
-    typeText(segmentIndex, text) {
+    typeText(segmentIndex, typedText) {
       const previousText = state.segments[segmentIndex];
+      const text = mergeLateChange(previousText, typedText);
       const lengthDelta = Math.min(text.length - previousText.length, 0);
       const hintOffset = Math.max(state.selection.start + lengthDelta, 0);
       const change = findChange(previousText, text, hintOffset);
@@ -86,14 +108,15 @@ export function createEditor({ text: initialText, clock }) {
       const extendsLastStep = !isNewline && clock.now() - lastTypingTime < UNDO_PAUSE_MS;
       lastTypingTime = clock.now();
       editSegment(segmentIndex, listDraft ?? draft, {
-        isSelectionPending: listDraft !== null,
+        isSelectionPending: listDraft !== null || text !== typedText,
         extendsLastStep,
       });
     },
 
     /** At the start of a segment, deletes the newline before it and returns true. */
     pressBackspace(segmentIndex) {
-      const isAtBoundary = segmentIndex > 0 && state.selection.end === 0;
+      const isAtBoundary =
+        segmentIndex > 0 && segmentIndex === state.activeIndex && state.selection.end === 0;
       if (!isAtBoundary || clock.now() - lastTypingTime < LATE_KEY_PRESS_MS) return false;
       const end = getSegmentOffset(state.segments, segmentIndex);
       const text = replaceRange(state.text, { start: end - 1, end }, '');
@@ -122,7 +145,11 @@ export function createEditor({ text: initialText, clock }) {
         start: mapOffset(state.text, text, start),
         end: mapOffset(state.text, text, end),
       };
-      updateState({ ...buildLayout(text, selection), isSelectionPending: state.isFocused });
+      replacedSegment = { text: state.segments[state.activeIndex], time: clock.now() };
+      updateState({
+        ...buildLayout(state.segments, text, selection),
+        isSelectionPending: state.isFocused,
+      });
     },
 
     /**
@@ -136,7 +163,8 @@ export function createEditor({ text: initialText, clock }) {
 
     focusSegment(activeIndex) {
       inactiveSelections.set(state.activeIndex, state.selection);
-      const selection = inactiveSelections.get(activeIndex) ?? createCaret(0);
+      const selection =
+        inactiveSelections.get(activeIndex) ?? createCaret(state.segments[activeIndex].length);
       updateState({ activeIndex, selection, isFocused: true });
     },
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createEditor } from './createEditor.js';
-import { getSegmentOffset, splitIntoSegments } from './segments.js';
+import { getSegmentOffset, realignSegments, splitIntoSegments } from './segments.js';
 import { createCaret, replaceRange } from './textChanges.js';
 
 const LONG_TEXT = Array.from({ length: 2000 }, (_, index) => `Line ${index} of a long note`).join(
@@ -103,6 +103,21 @@ describe('text from another source', () => {
     expect(editor.getState()).toBe(state);
   });
 
+  test('is kept by keystrokes that were made before it reached the input', () => {
+    const editor = openEditor('one\n\ntwo‸');
+    editor.receiveText('one remote\n\ntwo');
+    editor.typeText(0, 'one\n\ntwo!');
+    editor.typeText(0, 'one\n\ntwo!?');
+    expect(editor.getMarkedText()).toBe('one remote\n\ntwo!?‸');
+  });
+
+  test('is not merged twice by a keystroke made after it reached the input', () => {
+    const editor = openEditor('one\n\ntwo‸');
+    editor.receiveText('one remote\n\ntwo');
+    editor.insertText('!');
+    expect(editor.getMarkedText()).toBe('one remote\n\ntwo!‸');
+  });
+
   test('is not reported as a local edit', () => {
     const editor = openEditor('a‸');
     const listener = jest.fn();
@@ -113,12 +128,14 @@ describe('text from another source', () => {
 });
 
 describe('a long text', () => {
-  test('equals its joined segments', () => {
+  test('equals its joined segments, whichever segments it had before', () => {
     const lineLengths = fc.array(fc.oneof(fc.nat(3), fc.nat(4000)), { maxLength: 40, size: 'max' });
+    const longText = lineLengths.map((lengths) =>
+      lengths.map((length) => 'x'.repeat(length)).join('\n'),
+    );
     fc.assert(
-      fc.property(lineLengths, (lengths) => {
-        const text = lengths.map((length) => 'x'.repeat(length)).join('\n');
-        expect(splitIntoSegments(text).join('\n')).toBe(text);
+      fc.property(longText, longText, (previousText, text) => {
+        expect(realignSegments(splitIntoSegments(previousText), text).join('\n')).toBe(text);
       }),
       { seed: 1 },
     );
@@ -131,6 +148,13 @@ describe('a long text', () => {
     const changedSegments = editor.getState().segments.filter((text) => !segments.includes(text));
     expect(changedSegments).toEqual([expect.stringContaining('Line 900! ')]);
     expect(changedSegments[0].length).toBeLessThan(2000);
+  });
+
+  test('keeps its other segments when a remote edit changes two', () => {
+    const editor = openEditor(LONG_TEXT.replace('Line 900 ', 'Line 900‸ '));
+    const { segments } = editor.getState();
+    editor.receiveText(`${'New line\n'.repeat(100)}${LONG_TEXT} and more`);
+    expect(editor.getState().segments.slice(1, -1)).toEqual(segments.slice(1, -1));
   });
 
   test('is split when pasted, with the caret after it', () => {

@@ -21,6 +21,26 @@ export function splitIntoSegments(text) {
   return [...segments, text.slice(start)];
 }
 
+function findSegmentEnd(text, start, previousSegment, nextSegment) {
+  if (text.startsWith(`${previousSegment}\n`, start)) return start + previousSegment.length;
+  const end = text.indexOf(`\n${nextSegment}`, start);
+  return end === -1 ? text.indexOf('\n', start + previousSegment.length) : end;
+}
+
+/** Splits `text` so that each of `previousSegments` that it still contains keeps its index and input. */
+export function realignSegments(previousSegments, text) {
+  if (!isSplittable(text)) return [text];
+  const segments = [];
+  let start = 0;
+  for (let index = 0; index < previousSegments.length - 1; index += 1) {
+    const end = findSegmentEnd(text, start, previousSegments[index], previousSegments[index + 1]);
+    if (end === -1) break;
+    segments.push(text.slice(start, end));
+    start = end + 1;
+  }
+  return [...segments, text.slice(start)].flatMap(splitIntoSegments);
+}
+
 export const getSegmentOffset = (segments, segmentIndex) =>
   segments.slice(0, segmentIndex).reduce((offset, segment) => offset + segment.length + 1, 0);
 
