@@ -35,3 +35,11 @@ export function launchBrowser() {
     ],
   });
 }
+
+let previewUrl;
+
+/** Builds and serves the preview, once for all callers in this process. Resolves to its URL. */
+export function startPreview(ports) {
+  previewUrl ??= buildPreview().then(() => servePreview(ports));
+  return previewUrl;
+}

@@ -15,7 +15,6 @@ import { calendarFeature } from './calendar/index.js';
 import { dataRightsFeature } from './dataRights/index.js';
 import { mailFeature } from './mail/index.js';
 import { meetingFeature } from './meetings/index.js';
-import { noteFeature } from './notes/index.js';
 import { reminderFeature } from './reminders/index.js';
 import { scriptFeature } from './scripts/index.js';
 import { sourceFeature } from './sources/index.js';
@@ -28,7 +27,6 @@ const FEATURES = [
   mailFeature,
   syncFeature,
   accessFeature,
-  noteFeature,
   calendarFeature,
   sourceFeature,
   reminderFeature,

@@ -48,7 +48,14 @@ export function MarkdownEditor({
   const [accessoryHeight, setAccessoryHeight] = useState(0);
   const fieldSchema = COLLECTION_REGISTRY[collection].schema.shape[field];
   const { maxLength } = fieldSchema.unwrap?.() ?? fieldSchema;
-  const isDraftAtRisk = useOverflowDraft({ document, field, text, isValid, onRestore: changeText });
+  const isDraftAtRisk = useOverflowDraft({
+    collection,
+    document,
+    field,
+    text,
+    isValid,
+    onRestore: changeText,
+  });
 
   const handleEdit = useEffectEvent((edit) => {
     changeText(edit.text);

@@ -60,6 +60,12 @@ export const ITEM_KINDS = {
     getTitle: (note) => note.title,
     getRoute: (note) => ['Note', { noteId: note.id }],
   },
+  canvases: {
+    icon: 'draw',
+    tone: 'primary',
+    getTitle: () => '',
+    getRoute: (canvas) => ['Canvas', { canvasId: canvas.id }],
+  },
   voiceNotes: {
     icon: 'microphone-outline',
     tone: 'error',

@@ -7,6 +7,7 @@ import {
   trashDocument,
   updateDocument,
 } from '../../src/store/documents/edits';
+import { mergeOverflowDraft } from '../../src/store/notes/overflowDrafts';
 import { createTestDevice } from '../support/createTestDevice';
 import { setUpWorkspace } from '../support/sync/setUpWorkspace';
 import { waitUntil } from '../support/waitUntil';
@@ -83,6 +84,18 @@ test('of two edits to one line, the earlier becomes a conflict copy', async () =
   expect(await workspace.listDocuments('conflictCopies')).toMatchObject([
     { documentId: 'task', field: 'description', text: 'Earlier\n\nSecond' },
   ]);
+});
+
+test('an over-limit draft that conflicts with the stored text keeps it as a conflict copy', async () => {
+  const app = await workspace.launchOffline();
+  const location = { collection: 'tasks', documentId: 'task', field: 'description' };
+  const draft = { baseText: 'Base', text: 'Draft' };
+
+  const text = app.dispatch(mergeOverflowDraft({ ...location, draft, currentText: 'Elsewhere' }));
+  await app.synchronize();
+
+  expect(text).toBe('Draft');
+  expect(await workspace.listDocuments('conflictCopies')).toMatchObject([{ text: 'Elsewhere' }]);
 });
 
 describe('a task that another device deleted for good', () => {

@@ -6,6 +6,13 @@ test.each([
   ['lines appended on both sides', 'a', 'a\nc', 'a\nb', 'a\nb\nc'],
   ['text typed into an empty field on both sides', '', 'b', 'a', 'a\nb'],
   ['a deletion and a distant edit', 'a\nb\nc', 'b\nc', 'a\nb\nC', 'b\nC'],
+  [
+    'an edited line and a line added below it',
+    '- [ ] a',
+    '- [x] a',
+    '- [ ] a\n- [ ] b',
+    '- [x] a\n- [ ] b',
+  ],
   ['the same edit on both sides', 'a', 'A', 'A', 'A'],
 ])('merges %s without a conflict', (_, baseText, preferredText, otherText, text) => {
   expect(mergeText({ baseText, preferredText, otherText })).toEqual({ text, hasConflict: false });

@@ -1,7 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { mergeText } from '../../../functions/domain/sync/mergeText';
-import { readOverflowDraft, writeOverflowDraft } from '../../store/notes/overflowDrafts';
+import {
+  mergeOverflowDraft,
+  readOverflowDraft,
+  writeOverflowDraft,
+} from '../../store/notes/overflowDrafts';
 
 const WRITE_INTERVAL_MS = 500;
 
@@ -9,7 +12,7 @@ const WRITE_INTERVAL_MS = 500;
  * Keeps `text` on the device while it is over its field's limit, and passes it to `onRestore` when
  * the editor opens again. Returns true when the device could not store it.
  */
-export function useOverflowDraft({ document, field, text, isValid, onRestore }) {
+export function useOverflowDraft({ collection, document, field, text, isValid, onRestore }) {
   const dispatch = useDispatch();
   const location = `${document.id}/${field}`;
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
@@ -34,9 +37,19 @@ export function useOverflowDraft({ document, field, text, isValid, onRestore }) 
   });
   useEffect(() => scheduleWrite(), [text]);
 
-  const restoreDraft = useEffectEvent(({ baseText, text: draftText }) => {
+  const restoreDraft = useEffectEvent((draft) => {
     draftRef.current.baseText = document[field];
-    onRestore(mergeText({ baseText, preferredText: draftText, otherText: text }).text);
+    onRestore(
+      dispatch(
+        mergeOverflowDraft({
+          collection,
+          documentId: document.id,
+          field,
+          draft,
+          currentText: text,
+        }),
+      ),
+    );
   });
 
   useEffect(() => {

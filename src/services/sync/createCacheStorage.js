@@ -6,6 +6,9 @@ const DOCUMENT_PREFIX = `${CACHE_PREFIX}documents/`;
 const CURSOR_PREFIX = `${CACHE_PREFIX}cursors/`;
 const STARTUP_PREFIX = `${CACHE_PREFIX}startup/`;
 
+/** The app responds to touches between chunks. */
+const LOAD_CHUNK_SIZE = 500;
+
 /** Everything under these keys can be read from the server again. */
 export const isCacheKey = (key) => key.startsWith(CACHE_PREFIX);
 
@@ -46,10 +49,16 @@ export function createCacheStorage(memberStorage) {
       return readDocuments([...filterKeys(storedKeys, `${DOCUMENT_PREFIX}profile/`), ...homeKeys]);
     },
 
-    async readCollection(storedKeys, collection) {
+    /** Passes the pairs of `collection` to `onPairs` in chunks. Resolves to whether all were readable. */
+    async readCollection(storedKeys, collection, onPairs) {
       const keys = filterKeys(storedKeys, `${DOCUMENT_PREFIX}${collection}/`);
-      const pairs = await readDocuments(keys);
-      return { pairs, hasFailures: pairs.length < keys.length };
+      let readCount = 0;
+      for (let start = 0; start < keys.length; start += LOAD_CHUNK_SIZE) {
+        const pairs = await readDocuments(keys.slice(start, start + LOAD_CHUNK_SIZE));
+        readCount += pairs.length;
+        onPairs(pairs);
+      }
+      return readCount === keys.length;
     },
 
     writeStartupKeys: (name, documentKeys) =>

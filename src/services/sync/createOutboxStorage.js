@@ -1,15 +1,20 @@
+import { decodeWrite, encodeWrite } from './storedWrites';
+
 const PENDING_PREFIX = 'outbox/';
 const REFUSED_PREFIX = 'refused/';
+
+const getWriteKey = (prefix, entry, writeIndex) => `${prefix}${entry.id}/${writeIndex}`;
 
 /** Each write has its own key, so that an entry of many documents stays under the size limit of a value. */
 function toPairs(prefix, { writes, ...entry }) {
   return writes.map((write, writeIndex) => [
-    `${prefix}${entry.id}/${writeIndex}`,
-    { entry, writeCount: writes.length, writeIndex, write },
+    getWriteKey(prefix, entry, writeIndex),
+    { entry, writeCount: writes.length, writeIndex, write: encodeWrite(write) },
   ]);
 }
 
-const toRemovals = (prefix, entry) => toPairs(prefix, entry).map(([key]) => [key, null]);
+const toRemovals = (prefix, entry) =>
+  entry.writes.map((_, writeIndex) => [getWriteKey(prefix, entry, writeIndex), null]);
 
 /** Returns the entries under `prefix`, oldest first, and the IDs of those with an unreadable key. */
 async function readEntries(memberStorage, storedKeys, prefix) {
@@ -24,7 +29,7 @@ async function readEntries(memberStorage, storedKeys, prefix) {
   )) {
     if (!recordsById.has(entry.id))
       recordsById.set(entry.id, { entry: { ...entry, writes: [] }, writeCount });
-    recordsById.get(entry.id).entry.writes.push(write);
+    recordsById.get(entry.id).entry.writes.push(decodeWrite(write));
   }
   const records = [...recordsById.values()].sort((a, b) => a.entry.order - b.entry.order);
   return { records, unreadableIds };

@@ -67,10 +67,11 @@ export function createSyncEngine({ memberStorage, remote, deviceClock, streamId,
   }
 
   async function loadCollection(storedKeys, collection) {
-    const { pairs, hasFailures } = await cacheStorage.readCollection(storedKeys, collection);
+    const isComplete = await cacheStorage.readCollection(storedKeys, collection, (pairs) => {
+      if (!isStopped) cache.receiveStoredDocuments(pairs);
+    });
     if (isStopped) return;
-    if (hasFailures) cursors.delete(collection);
-    cache.receiveStoredDocuments(pairs);
+    if (!isComplete) cursors.delete(collection);
     listener.onCollectionStatus(
       collection,
       cursors.get(collection)?.isFirstSyncComplete ? 'ready' : 'partial',

@@ -1,3 +1,6 @@
+import { mergeText } from '../../../functions/domain/sync/mergeText';
+import { createDocument } from '../documents/edits';
+
 /** An overflow draft is `{ baseText, text }` of a field whose text is too long to be synced. */
 const getDraftKey = (location) => `overflowDrafts/${location}`;
 
@@ -18,4 +21,20 @@ export const writeOverflowDraft =
   async (dispatch, getState, { sync: { memberStorage } }) => {
     if (draft && draft.baseText.length + draft.text.length > MAX_DRAFT_LENGTH) return false;
     return (await memberStorage?.writeValues([[getDraftKey(location), draft]])) ?? false;
+  };
+
+/** Returns the draft merged with `currentText`, which becomes a conflict copy if both changed a line. */
+export const mergeOverflowDraft =
+  ({ collection, documentId, field, draft, currentText }) =>
+  (dispatch) => {
+    const { text, hasConflict } = mergeText({
+      baseText: draft.baseText,
+      preferredText: draft.text,
+      otherText: currentText,
+    });
+    if (hasConflict)
+      dispatch(
+        createDocument('conflictCopies', { collection, documentId, field, text: currentText }),
+      );
+    return text;
   };
