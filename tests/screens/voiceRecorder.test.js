@@ -1,5 +1,6 @@
 import { launchSignedIn, server } from '../support/app/launchApp';
-import { listVoiceNotes, openVoiceNotes, startSpeaking } from '../support/app/voice';
+import { openVoiceNotes, startSpeaking } from '../support/app/voice';
+import { waitForDocuments } from '../support/app/waitForDocuments';
 import { buildTranscriptionReply, scriptModelReplies } from '../support/models';
 import { waitUntil } from '../support/waitUntil';
 
@@ -14,8 +15,7 @@ beforeEach(async () => {
 const expectFileCount = (count) =>
   waitUntil(() => expect(app.device.audioFiles.files.size).toBe(count));
 
-const expectVoiceNotes = (expectedNotes) =>
-  waitUntil(async () => expect(await listVoiceNotes(member)).toMatchObject(expectedNotes));
+const expectVoiceNotes = (expectedNotes) => waitForDocuments(member, 'voiceNotes', expectedNotes);
 
 test('after a kill at minute 45, the next launch offers the recording and uploads it', async () => {
   await startSpeaking(app, 45 * 60);

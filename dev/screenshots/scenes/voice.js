@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { buildDocument } from '../../../functions/src/sync/syncedWrites.js';
+import { buildReadyVoiceNote } from '../../seed/seedVoiceNotes.js';
 
-function addVoiceNote({ context, account }, fields) {
+function addVoiceNote({ context, account }, fields, voiceNoteId = randomUUID()) {
   const document = buildDocument(context, 'voiceNotes', {
     lang: account.locale,
     durationS: 240,
     ...fields,
   });
-  return context.db.doc(`users/${account.uid}/voiceNotes/${randomUUID()}`).set(document);
+  return context.db.doc(`users/${account.uid}/voiceNotes/${voiceNoteId}`).set(document);
 }
 
 async function openVoiceNotes({ t, openTab, pressText }) {
@@ -15,7 +16,61 @@ async function openVoiceNotes({ t, openTab, pressText }) {
   await pressText(t('voice.title'));
 }
 
+const MEETING_LINES = [
+  ['The new office has room for thirty desks.', 'La nueva oficina tiene sitio para treinta mesas.'],
+  [
+    'We agreed to move in the first week of April.',
+    'Hemos acordado mudarnos la primera semana de abril.',
+  ],
+  [
+    'Jon will ask three movers for a quote by Friday.',
+    'Jon pedirá presupuesto a tres empresas el viernes.',
+  ],
+  [
+    'We need to tell our clients the new address.',
+    'Hay que comunicar la nueva dirección a los clientes.',
+  ],
+];
+
+async function addMeetingRecording(app, title) {
+  const { context, account, localize } = app;
+  const { docs } = await context.db
+    .collection('meetings')
+    .where('organizerId', '==', account.uid)
+    .get();
+  const meetingId = docs.find((snapshot) => snapshot.get('title') === title).id;
+  const voiceNoteId = randomUUID();
+  const texts = MEETING_LINES.map((line) => localize(...line));
+  const fields = await buildReadyVoiceNote(context, {
+    uid: account.uid,
+    voiceNoteId,
+    lang: account.locale,
+    texts,
+  });
+  await addVoiceNote(app, { ...fields, title, meetingId }, voiceNoteId);
+}
+
 export const SCENES = {
+  voiceMeeting: {
+    async run(app) {
+      const { t, localize, capture, openTab, pressLabel, pressText, goBack } = app;
+      const title = localize('Office move kickoff', 'Arranque de la mudanza');
+      await openTab('meetings');
+      await pressText(title);
+      await capture('before');
+      await pressText(t('voice.brief.title'));
+      await capture('brief');
+      await goBack();
+      await pressLabel(t('voice.meeting.record'));
+      await capture('consent');
+      await pressText(t('common.cancel'));
+      await addMeetingRecording(app, title);
+      await pressText(t('voice.meeting.reviewHint'));
+      await capture('proposals');
+      await goBack();
+      await capture('recorded');
+    },
+  },
   voiceRecorder: {
     workspace: 'empty',
     async run(app) {

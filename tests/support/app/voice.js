@@ -30,8 +30,6 @@ export async function addReadyVoiceNote(member, { texts = SEGMENT_TEXTS, ...fiel
   return server.addDocument(member, 'voiceNotes', { ...readyFields, ...fields }, id);
 }
 
-export const listVoiceNotes = ({ uid }) => server.listDocuments(`users/${uid}/voiceNotes`);
-
 export async function openVoiceNotes(app) {
   await app.openTab('More');
   await app.pressText('Voice notes');

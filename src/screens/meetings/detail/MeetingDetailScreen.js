@@ -15,6 +15,8 @@ import { useDocument } from '../../../hooks/useDocuments';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { selectNow } from '../../../store/device/deviceSlice';
 import { selectUid } from '../../../store/session/sessionSlice';
+import { MeetingPrivateRows } from '../../voice/meeting/MeetingPrivateRows';
+import { RecordMeetingButton } from '../../voice/meeting/RecordMeetingButton';
 import { MeetingSummary } from '../MeetingSummary';
 import { ActionItemsTab } from './ActionItemsTab';
 import { AgreementsTab } from './AgreementsTab';
@@ -60,6 +62,7 @@ function MeetingDetail({ meeting, requestedTab }) {
 
   const header = (
     <Header>
+      <RecordMeetingButton meeting={meeting} />
       <IconButton
         icon="dots-vertical"
         label={t('common.optionsFor', { name: meeting.title })}
@@ -74,6 +77,7 @@ function MeetingDetail({ meeting, requestedTab }) {
         <StatusProgress meeting={meeting} status={status} />
         <ConflictBanner documentId={meeting.id} />
         <StatusBanner {...detailProps} />
+        <MeetingPrivateRows {...detailProps} />
         <DetailTabs tabs={Object.keys(TAB_CONTENTS)} selectedTab={tab} onSelect={setTab} />
         <TabContent {...detailProps} />
       </ScrollContent>
