@@ -1,8 +1,10 @@
+import { findEventOccurrence } from '../../functions/domain/calendar/occurrences';
 import { createSchedule, fromSchedule } from '../../functions/domain/calendar/schedule';
 import { buildDraft } from '../../functions/domain/meetings/buildDraft';
 import { listCalendarDays, selectCalendarData } from '../../src/store/calendar/calendarSelectors';
 import { deleteEvent, updateEvent } from '../../src/store/calendar/eventThunks';
 import { applyEdits, buildCreateEdit } from '../../src/store/documents/edits';
+import { takeMinutes } from '../../src/store/meetings/meetingThunks';
 import { setUpWorkspace } from '../support/sync/setUpWorkspace';
 import { waitUntil } from '../support/waitUntil';
 
@@ -96,6 +98,15 @@ describe('a weekly series from 15 March', () => {
   test('with its rule removed keeps the edited occurrence', () => {
     app.dispatch(updateEvent(getTarget('all'), { recurrenceRule: null }));
     expect(listItems(app)).toEqual(['03-22 09:00 Sync']);
+  });
+
+  test('shows an occurrence with minutes once, as its meeting', () => {
+    const event = app.getDocument('events', 'series');
+    app.dispatch(takeMinutes(event, findEventOccurrence(event, '2027-03-22')));
+    const items = listCalendarDays(selectCalendarData(app.getState()), MARCH).flatMap(
+      (day) => day.items,
+    );
+    expect(items.map(({ collection }) => collection)).toEqual(['events', 'meetings', 'events']);
   });
 
   test('merges the edits of one occurrence on two offline devices', async () => {

@@ -6,6 +6,7 @@ import {
   overlapsWindow,
 } from '../../../functions/domain/calendar/occurrences';
 import { addDays, isDateOnly } from '../../../functions/domain/dates';
+import { getSourceEventKey } from '../../../functions/domain/meetings/sourceEvents';
 import { isImported } from '../../../functions/domain/meetings/status';
 import { selectIndex, selectList } from '../documents/selectors';
 import { getValue } from '../documents/shardedMap';
@@ -41,13 +42,10 @@ export const selectCalendarData = createSelector(
   }),
 );
 
-const getOccurrenceKey = (event, { occurrenceDate }) =>
-  occurrenceDate ? `${event.id}_${occurrenceDate}` : event.id;
-
 /** An imported meeting can be one occurrence of a series in the feed, which all share its UID. */
 function hasMeeting({ meetingsByUid, meetingsByEvent }, event, occurrence) {
   const feedMeetings = (event.externalUid && getValue(meetingsByUid, event.externalUid)) || [];
-  const linkedMeetings = getValue(meetingsByEvent, getOccurrenceKey(event, occurrence)) ?? [];
+  const linkedMeetings = getValue(meetingsByEvent, getSourceEventKey(event, occurrence)) ?? [];
   return (
     feedMeetings.some((meeting) => !isImported(meeting) || meeting.startAt === event.startAt) ||
     linkedMeetings.some(({ status }) => status !== 'cancelled')
@@ -62,7 +60,7 @@ function listEventItems(data, window) {
       .filter((occurrence) => !hasMeeting(data, event, occurrence))
       .map((occurrence) => ({
         ...occurrence,
-        id: getOccurrenceKey(event, occurrence),
+        id: `${event.id}/${occurrence.occurrenceDate}`,
         collection: 'events',
         document: event,
         title: event.title,
