@@ -160,6 +160,22 @@ test('Home shows the next event', async () => {
   expect(app.getAllByText('Site visit')).toHaveLength(1);
 });
 
+test('an event offers to take minutes, and is then a meeting on Home', async () => {
+  const [startAt, endAt] = [2, 3].map((hourCount) => toInstant(Date.now() + hourCount * HOUR_MS));
+  await addEvent({ startAt, endAt });
+  const app = await launchSignedIn(member);
+  await app.pressText('Site visit');
+
+  await app.pressText('Take minutes');
+
+  await app.findByText('Agreements');
+  await app.pressLabel('Back');
+  await app.findByText('Open minutes');
+  await app.pressLabel('Back');
+  await app.findByText('Agenda');
+  expect(app.getAllByText('Site visit')).toHaveLength(1);
+});
+
 test('a day of Home’s week strip opens in the calendar', async () => {
   await addEvent();
   const app = await launchSignedIn(member);

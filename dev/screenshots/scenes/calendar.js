@@ -82,6 +82,25 @@ export const SCENES = {
       await capture('scope');
     },
   },
+  'calendar-next-meeting': {
+    workspace: 'empty',
+    async run(app) {
+      const { t, localize, capture, fillField, goBack, openTab, pressLabel, pressText } = app;
+      const title = localize('Supplier contract review', 'Revisión del contrato');
+      await openTab('calendar');
+      await pressLabel(t('event.new'));
+      await fillField(t('event.title'), title);
+      await pressText(t('common.save'));
+      await openTab('home');
+      await pressText(title);
+      await capture('detail');
+      await pressText(t('meetings.takeMinutes'));
+      await goBack();
+      await goBack();
+      await app.findText(t('nextEvent.agenda')).waitFor();
+      await capture('home');
+    },
+  },
   'calendar-holidays': {
     async run(app) {
       const { t, localize, capture, goBack, openTab, pressText } = app;

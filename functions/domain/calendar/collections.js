@@ -6,7 +6,7 @@ import { defineCollection } from '../sync/defineCollection.js';
 
 export const MAX_LOCATION_LENGTH = 300;
 export const MAX_REMINDER_COUNT = 5;
-const MAX_REMINDER_MINUTES = 4 * 7 * 24 * 60;
+export const MAX_REMINDER_MINUTES = 4 * 7 * 24 * 60;
 export const REMINDER_CHANNELS = ['push', 'email'];
 
 const MAX_EXCLUDED_DATE_COUNT = 2000;

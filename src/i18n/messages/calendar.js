@@ -57,7 +57,6 @@ export const calendarMessages = {
       inHours: 'Next · in %{count} h',
       tomorrow: 'Next · tomorrow',
       agenda: 'Agenda',
-      record: 'Record',
     },
     holidays: {
       title: 'Public holidays',
@@ -143,7 +142,6 @@ export const calendarMessages = {
       inHours: 'Siguiente · en %{count} h',
       tomorrow: 'Siguiente · mañana',
       agenda: 'Orden del día',
-      record: 'Grabar',
     },
     holidays: {
       title: 'Días festivos',

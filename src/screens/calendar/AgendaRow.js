@@ -12,7 +12,7 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { useTranslation } from '../../hooks/useTranslation';
 import { getTimeZoneName } from '../../i18n/getTimeZoneName';
 import { useProjectName } from '../tasks/useProjectName';
-import { getItemColor, getItemIcon, getItemRoute } from './itemAppearance';
+import { countAttendees, getItemColor, getItemIcon, getItemRoute } from './itemAppearance';
 
 const TIME_COLUMN_WIDTH = 44;
 
@@ -31,7 +31,7 @@ function useItemDetails(item, date) {
   const projectName = useProjectName(document?.projectId ?? '');
   if (item.isHoliday) return [t('holidays.name')];
   if (item.collection === 'tasks') return [t('items.tasks.name'), projectName];
-  const attendeeCount = Object.keys(document.attendees ?? {}).length;
+  const attendeeCount = countAttendees(document);
   return [
     item.isLong &&
       firstDate !== lastDate &&
@@ -42,7 +42,7 @@ function useItemDetails(item, date) {
     describeOwnTime(item, timeZone, locale),
     item.source?.name,
     document.location,
-    attendeeCount > 0 && t('calendar.attendeeCount', { count: attendeeCount + 1 }),
+    attendeeCount > 0 && t('calendar.attendeeCount', { count: attendeeCount }),
   ];
 }
 

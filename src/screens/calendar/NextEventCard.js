@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { MINUTE_MS } from '../../../functions/domain/durations';
 import { Icon } from '../../components/Icon';
@@ -11,7 +12,8 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { selectNextItem } from '../../store/calendar/homeSelectors';
 import { selectNow } from '../../store/device/deviceSlice';
 import { selectToday } from '../../store/session/selectors';
-import { formatItemTimes, getItemRoute } from './itemAppearance';
+import { RecordMeetingButton } from '../voice/meeting/RecordMeetingButton';
+import { countAttendees, formatItemTimes, getItemRoute } from './itemAppearance';
 
 /** The same in both themes. White text has a contrast of 4.6:1 on the lighter end. */
 const GRADIENT_COLORS = ['#1976D2', '#0D47A1'];
@@ -38,20 +40,41 @@ function Detail({ icon, label }) {
   );
 }
 
-function Action({ icon, label, onPress }) {
+function MeetingActions({ meeting }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const attendeeCount = countAttendees(meeting);
   return (
-    <Touchable onPress={onPress} style={styles.action}>
-      <Detail icon={icon} label={label} />
-    </Touchable>
+    <View style={[styles.row, styles.actions]}>
+      <Touchable
+        onPress={() =>
+          navigation.navigate('MeetingDetail', { meetingId: meeting.id, tab: 'agenda' })
+        }
+        style={styles.agendaButton}
+      >
+        <Detail icon="format-list-bulleted" label={t('nextEvent.agenda')} />
+      </Touchable>
+      <View style={[styles.recordButton, { backgroundColor: colors.primaryContainer }]}>
+        <RecordMeetingButton meeting={meeting} />
+      </View>
+      {attendeeCount > 0 ? (
+        <View
+          accessible
+          accessibilityLabel={t('calendar.attendeeCount', { count: attendeeCount })}
+          style={styles.attendees}
+        >
+          <Detail icon="account-multiple-outline" label={attendeeCount} />
+        </View>
+      ) : null}
+    </View>
   );
 }
 
 function NextItem({ item }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { document, source } = item;
   const openItem = () => navigation.navigate(...getItemRoute(item));
-  const isMeeting = item.collection === 'meetings';
   return (
     <LinearGradient
       colors={GRADIENT_COLORS}
@@ -76,11 +99,7 @@ function NextItem({ item }) {
           <Detail icon="calendar-outline" label={source.name} />
         ) : null}
       </Touchable>
-      {isMeeting ? (
-        <View style={[styles.row, styles.actions]}>
-          <Action icon="format-list-bulleted" label={t('nextEvent.agenda')} onPress={openItem} />
-        </View>
-      ) : null}
+      {item.collection === 'meetings' ? <MeetingActions meeting={document} /> : null}
     </LinearGradient>
   );
 }
@@ -103,7 +122,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.lg,
   },
-  action: {
+  recordButton: { borderRadius: RADIUS.tile },
+  attendees: { marginLeft: 'auto' },
+  agendaButton: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACE.md,

@@ -25,3 +25,9 @@ export function formatItemTimes({ startTime, endTime, startAt, endAt }) {
   if (startTime === null) return null;
   return startAt === endAt ? startTime : `${startTime} – ${endTime}`;
 }
+
+/** Counts the organizer too. It is 0 for an event, and for a meeting with no invitations sent. */
+export function countAttendees({ attendees = {} }) {
+  const invitedCount = Object.keys(attendees).length;
+  return invitedCount === 0 ? 0 : invitedCount + 1;
+}

@@ -21,6 +21,7 @@ import { useReminderLabel } from '../../../hooks/useReminderLabel';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { deleteEvent } from '../../../store/calendar/eventThunks';
 import { showToast } from '../../../store/toasts/toastsSlice';
+import { TakeMinutesButton } from '../../meetings/TakeMinutesButton';
 import { ScopeSheet } from './ScopeSheet';
 
 function EventFields({ event, occurrence }) {
@@ -112,6 +113,7 @@ function EventDetail({ event, occurrence, navigation }) {
         {event.sourceId ? (
           <Banner tone="neutral" icon="lock-outline" message={t('event.readOnly')} />
         ) : null}
+        <TakeMinutesButton event={event} occurrence={occurrence} />
       </ScrollContent>
       {isChoosingScope ? (
         <ScopeSheet
