@@ -92,7 +92,7 @@ export const SCENES = {
       await fillField(t('event.title'), title);
       await pressText(t('common.save'));
       await openTab('home');
-      await pressText(title);
+      await app.page.getByText(/^(Next|Siguiente) · /).click();
       await capture('detail');
       await pressText(t('meetings.takeMinutes'));
       await goBack();
