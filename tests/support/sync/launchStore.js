@@ -101,7 +101,11 @@ export async function launchStore(member, device = createTestDevice()) {
     async synchronize(timeoutMs) {
       device.setOnline(true);
       await waitUntil(() => {
-        const { statusByCollection } = store.getState().sync;
+        const {
+          session,
+          sync: { statusByCollection, isReachable },
+        } = store.getState();
+        assert.deepEqual([session.status, isReachable], ['signedIn', true]);
         const loadingNames = COLLECTION_NAMES.filter(
           (name) => statusByCollection[name] !== 'ready',
         );
