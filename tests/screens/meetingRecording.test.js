@@ -133,6 +133,16 @@ test('the brief shows what is open with these people and the related notes', asy
     people: [elena],
     agreements: { first: { text: 'Hire two people.', position: 1 } },
   });
+  await addDraft(marta, {
+    startAt: '2019-01-14T09:00:00.000Z',
+    endAt: '2019-01-14T10:00:00.000Z',
+    title: 'First contact',
+    people: [jon],
+    actionItems: {
+      carried: buildItem('Ask for a quote', false),
+      doneLater: buildItem('Sign the annex', false),
+    },
+  });
   const notebookId = await server.addDocument(marta, 'notebooks', { name: 'Work' });
   await server.addDocument(marta, 'notes', {
     notebookId,

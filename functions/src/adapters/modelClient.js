@@ -7,7 +7,7 @@ const TRANSIENT_CODES = ['timeout', 'unavailable'];
  * `code` is `timeout`, `unavailable` (no connection, 429 or 5xx), `unsupported` (501), `rejected`
  * (another 4xx) or `invalid_response`. The message never quotes a body, which can hold content.
  */
-export class ModelError extends Error {
+class ModelError extends Error {
   constructor(code, message) {
     super(message);
     this.name = 'ModelError';

@@ -1,4 +1,4 @@
-import { en } from './voice/en.js';
-import { es } from './voice/es.js';
+import { englishVoiceMessages } from './voice/en.js';
+import { spanishVoiceMessages } from './voice/es.js';
 
-export const voiceMessages = { en, es };
+export const voiceMessages = { en: englishVoiceMessages, es: spanishVoiceMessages };

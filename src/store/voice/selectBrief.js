@@ -46,6 +46,18 @@ function selectEarlierMeetings(state, meeting) {
   return earlierMeetings;
 }
 
+/** A follow-up meeting copies the open entries of the one before. The latest copy has their state. */
+function listLatestEntries(meetings, listEntries) {
+  const entriesByKey = new Map();
+  for (const meeting of meetings) {
+    for (const entry of listEntries(meeting)) {
+      const key = `${entry.assigneeId}/${entry.text}`;
+      if (!entriesByKey.has(key)) entriesByKey.set(key, { ...entry, meeting });
+    }
+  }
+  return [...entriesByKey.values()];
+}
+
 /** Searches for each word of the title and each person's name. A rarer match counts for more. */
 function selectRelatedNotes(state, title, names) {
   const titleWords = (foldText(title).match(/\p{L}{4,}/gu) ?? []).filter(
@@ -77,10 +89,6 @@ function selectRelatedNotes(state, title, names) {
  */
 export function selectBrief(state, meeting, participants) {
   const earlierMeetings = selectEarlierMeetings(state, meeting);
-  const listEntries = (listOfMeeting) =>
-    earlierMeetings.flatMap((earlier) =>
-      listOfMeeting(earlier).map((entry) => ({ ...entry, meeting: earlier })),
-    );
   const isOpen = (item) =>
     !item.isDone &&
     selectDocument(state, 'tasks', getActionItemTaskId(item.meeting, item))?.status !== 'done';
@@ -88,8 +96,8 @@ export function selectBrief(state, meeting, participants) {
     .filter(({ id, name }) => name && id !== selectUid(state))
     .map(({ name }) => name);
   return {
-    agreements: listEntries(listAgreements).slice(0, MAX_AGREEMENT_COUNT),
-    actionItems: listEntries(listActionItems)
+    agreements: listLatestEntries(earlierMeetings, listAgreements).slice(0, MAX_AGREEMENT_COUNT),
+    actionItems: listLatestEntries(earlierMeetings, listActionItems)
       .filter(isOpen)
       .map((item) => ({ ...item, assignee: participants.find(({ id }) => id === item.assigneeId) }))
       .filter(({ assignee, assigneeId }) => assignee || assigneeId === null)

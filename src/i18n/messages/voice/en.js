@@ -1,4 +1,4 @@
-export const en = {
+export const englishVoiceMessages = {
   items: { voiceNotes: { name: 'Voice note', trashed: 'Voice note moved to Trash' } },
   errors: {
     voice_note_missing: 'This voice note was deleted.',

@@ -1,4 +1,4 @@
-export const es = {
+export const spanishVoiceMessages = {
   items: { voiceNotes: { name: 'Nota de voz', trashed: 'Nota de voz movida a la papelera' } },
   errors: {
     voice_note_missing: 'Esta nota de voz se ha eliminado.',

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { IconTile } from '../../../components/IconTile';
-import { LinkButton } from '../../../components/LinkButton';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
-import { SPACE } from '../../../constants/layout';
 import { useTranslation } from '../../../hooks/useTranslation';
+import { RowLinkButton } from '../RowLinkButton';
 import { useVoiceNoteCaption } from '../useVoiceNoteCaption';
 import { useVoiceNoteStatus } from '../useVoiceNoteStatus';
 
@@ -26,11 +24,7 @@ export function VoiceNoteRow({ voiceNote, title = voiceNote.title, hasPreview = 
             {label}
           </Text>
         ),
-        endControl: (
-          <View style={styles.retry}>
-            <LinkButton label={t('common.retry')} onPress={retry} />
-          </View>
-        ),
+        endControl: <RowLinkButton label={t('common.retry')} onPress={retry} />,
       };
     }
     if (status !== 'ready')
@@ -49,5 +43,3 @@ export function VoiceNoteRow({ voiceNote, title = voiceNote.title, hasPreview = 
     />
   );
 }
-
-const styles = StyleSheet.create({ retry: { paddingHorizontal: SPACE.sm } });

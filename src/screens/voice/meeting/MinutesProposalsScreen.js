@@ -8,7 +8,6 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Header } from '../../../components/Header';
 import { Icon } from '../../../components/Icon';
-import { LinkButton } from '../../../components/LinkButton';
 import { ListRow } from '../../../components/ListRow';
 import { MissingItemScreen } from '../../../components/MissingItemScreen';
 import { Screen, ScrollContent } from '../../../components/Screen';
@@ -23,6 +22,7 @@ import {
 } from '../../../store/voice/minutesProposals';
 import { toggleItem } from '../../../utils/toggleItem';
 import { useParticipants } from '../../meetings/useParticipants';
+import { RowLinkButton } from '../RowLinkButton';
 import { RowSection } from './RowSection';
 
 function MinutesProposals({ meeting, navigation }) {
@@ -65,7 +65,7 @@ function MinutesProposals({ meeting, navigation }) {
         titleLineCount={0}
         onPress={() => setExcludedIds(toggleItem(excludedIds, id))}
         endControl={
-          <LinkButton
+          <RowLinkButton
             label={timestamp}
             accessibilityLabel={t('voice.meeting.listenAt', { timestamp })}
             onPress={() => navigation.navigate('VoiceNote', { voiceNoteId: voiceNote.id, startS })}
