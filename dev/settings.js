@@ -14,6 +14,7 @@ const PORT_NAMES = [
   'tasks',
   'media',
   'models',
+  'feeds',
 ];
 
 /** A local stack uses consecutive ports, starting with the one that serves the app. */

@@ -4,6 +4,7 @@ import { getPorts, PROJECT_ID } from '../settings.js';
 import { createAdminApp } from './createAdminApp.js';
 import { createDevServices } from './createDevServices.js';
 import { startEmulators } from './startEmulators.js';
+import { startFeedServer } from './startFeedServer.js';
 import { startMailInbox } from './startMailInbox.js';
 import { startMediaServer } from './startMediaServer.js';
 
@@ -12,7 +13,13 @@ const BASE_PORT = Number(process.env.PAUTA_BASE_PORT ?? 8081);
 /** Each command has its own ports, so that they can run at the same time. */
 const PORT_OFFSETS = { dev: 0, test: 20, screenshots: 40, bench: 60 };
 
-const SERVER_STARTERS = [startMailInbox, startMediaServer, startModelServer, startEmulators];
+const SERVER_STARTERS = [
+  startMailInbox,
+  startMediaServer,
+  startModelServer,
+  startFeedServer,
+  startEmulators,
+];
 
 /**
  * Starts the emulators and stand-ins, awaits `runCommand({ ports, context })`, stops them and
