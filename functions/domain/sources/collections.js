@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { defineCollection } from '../sync/defineCollection.js';
 
 export const MAX_SOURCE_NAME_LENGTH = 80;
+export const MAX_SOURCE_COUNT = 20;
+export const MAX_SOURCE_EVENT_COUNT = 10_000;
 
 /** Each has a contrast of at least 3:1 on both the light and the dark surface. */
 export const SOURCE_COLORS = {

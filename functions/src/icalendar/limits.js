@@ -10,18 +10,19 @@ const MAX_STEP_COUNT = 10_000_000;
 /** The cost of other operations, in steps. */
 export const STEP_COSTS = { period: 4, occurrence: 10, zoneLookup: 2000, transitionScan: 0.05 };
 
-export const createCalendarError = (code, message) => Object.assign(new Error(message), { code });
+export const createCalendarError = (code, message) =>
+  Object.assign(new Error(message), { name: 'CalendarError', code });
 
 export function assertFeedLength(length) {
   if (length <= MAX_FEED_LENGTH) return;
   throw createCalendarError('feed_too_large', `Feed length ${length} exceeds ${MAX_FEED_LENGTH}`);
 }
 
-export function assertOccurrenceCount(occurrenceCount) {
-  if (occurrenceCount <= MAX_OCCURRENCE_COUNT) return;
+export function assertOccurrenceCount(occurrenceCount, maxCount = MAX_OCCURRENCE_COUNT) {
+  if (occurrenceCount <= maxCount) return;
   throw createCalendarError(
     'too_many_occurrences',
-    `Feed has more than ${MAX_OCCURRENCE_COUNT} occurrences in the window`,
+    `Feed has more than ${maxCount} occurrences in the window`,
   );
 }
 

@@ -1,0 +1,3 @@
+import { selectList } from '../documents/selectors';
+
+export const selectSources = (state) => selectList(state, 'calendarSources', 'byCreation');
