@@ -1,3 +1,6 @@
+import { createFakePushService } from '../createFakePushService';
+
+/** `localStorage.pushPermission = 'denied'` previews a member who refuses notifications. */
 export function createReminderStandIns() {
-  return {};
+  return { pushService: createFakePushService({ permissionAnswer: localStorage.pushPermission }) };
 }

@@ -1,7 +1,5 @@
 import { REMINDER_CHANNELS } from '../calendar/collections.js';
 
-export const DEFAULT_OFFSET_CHOICES = [0, 5, 10, 15, 30, 60, 120, 1440];
-
 /** The keys of the profile's `preferences` that enable each channel. */
 export const CHANNEL_PREFERENCE_KEYS = { push: 'hasPushReminders', email: 'hasEmailReminders' };
 
@@ -23,4 +21,14 @@ export function getDefaultReminders(preferences) {
       (channel) => settings[CHANNEL_PREFERENCE_KEYS[channel]],
     ),
   };
+}
+
+/**
+ * Returns the channels that deliver a reminder with `reminderChannels`. With push disabled in
+ * `preferences`, a push reminder goes by email if email is enabled there.
+ */
+export function resolveChannels(reminderChannels, preferences) {
+  const enabledChannels = getDefaultReminders(preferences).reminderChannels;
+  if (enabledChannels.includes('push')) return reminderChannels;
+  return reminderChannels.flatMap((channel) => (channel === 'push' ? enabledChannels : channel));
 }

@@ -1,1 +1,36 @@
-export const reminderMessages = { en: {}, es: {} };
+export const reminderMessages = {
+  en: {
+    reminders: {
+      sectionTitle: 'Notifications',
+      channels: { push: 'Push reminders', email: 'Email reminders' },
+      emailOffHint: 'Only where you choose Email',
+      defaultOffset: 'Default reminder',
+      channelName: 'Reminders',
+      snooze: 'Snooze %{count} min',
+      snoozed: 'We’ll remind you again in %{count} minutes',
+      schedulingFailed: 'Your reminders couldn’t be updated on this phone',
+      blockedTitle: 'Notifications are off',
+      blockedMessage: 'This phone won’t show your reminders. You can get them by email.',
+      openSystemSettings: 'Turn on',
+      emailOnly: 'Email only',
+      emailOnlyEnabled: 'Reminders will come by email',
+    },
+  },
+  es: {
+    reminders: {
+      sectionTitle: 'Notificaciones',
+      channels: { push: 'Recordatorios en el móvil', email: 'Recordatorios por correo' },
+      emailOffHint: 'Solo donde elijas Correo',
+      defaultOffset: 'Recordatorio predeterminado',
+      channelName: 'Recordatorios',
+      snooze: 'Posponer %{count} min',
+      snoozed: 'Te lo recordaremos dentro de %{count} minutos',
+      schedulingFailed: 'No se han podido actualizar los recordatorios en este móvil',
+      blockedTitle: 'Notificaciones desactivadas',
+      blockedMessage: 'No verás los recordatorios aquí. Puedes recibirlos por correo.',
+      openSystemSettings: 'Activar',
+      emailOnly: 'Solo correo',
+      emailOnlyEnabled: 'Recibirás los recordatorios por correo',
+    },
+  },
+};

@@ -1,3 +1,3 @@
-export function createReminderServices() {
-  return {};
-}
+import { createPushService } from './createPushService';
+
+export const createReminderServices = () => ({ pushService: createPushService() });

@@ -1,3 +1,3 @@
-export function createReminderFakes() {
-  return {};
-}
+import { createFakePushService } from '../../../dev/createFakePushService';
+
+export const createReminderFakes = () => ({ pushService: createFakePushService() });
