@@ -1,0 +1,113 @@
+import { buildCitation } from '../../../domain/assistant/citations.js';
+import { createWindow } from '../../../domain/calendar/occurrences.js';
+import { addDays, isDateOnly, toInstant, toLocalDateTime } from '../../../domain/dates.js';
+import { listAgreements } from '../../../domain/meetings/entries.js';
+import { hasSubject, listCalendar, listTasks, listUndatedTasks } from './listSchedule.js';
+
+const MAX_ENTRY_COUNT = 30;
+const MAX_AGREEMENT_COUNT = 5;
+const DEFAULT_DAY_COUNT = 7;
+const NEXT_ITEM_DAY_COUNT = 90;
+
+/** A question about tasks alone needs no period: it is then about all the open ones. */
+function resolvePeriod({ period, scope, isNextOnly }, today) {
+  if (period || (scope === 'tasks' && !isNextOnly)) return period;
+  return {
+    startDate: today,
+    endDate: addDays(today, isNextOnly ? NEXT_ITEM_DAY_COUNT : DEFAULT_DAY_COUNT),
+  };
+}
+
+/** Resolves to `{ documents, hasMore }` for each list of tasks that answers the request. */
+async function loadTaskLists(context, request, period) {
+  const { intent, localTime } = request;
+  const { today } = localTime;
+  const loadOverdue = () => listTasks(context, request, { startDate: null, endDate: today });
+  if (intent.isOverdueOnly) return [await loadOverdue()];
+  if (!period)
+    return Promise.all([listTasks(context, request, {}), listUndatedTasks(context, request)]);
+  // What is overdue is still due in a period that holds today.
+  if (intent.isNextOnly || period.startDate > today || period.endDate <= today) {
+    return [await listTasks(context, request, period)];
+  }
+  return Promise.all([loadOverdue(), listTasks(context, request, { ...period, startDate: today })]);
+}
+
+async function loadLists(context, request, period) {
+  const { intent, localTime } = request;
+  const [taskLists, calendarLists] = await Promise.all([
+    intent.scope === 'calendar' ? [] : loadTaskLists(context, request, period),
+    intent.scope === 'tasks'
+      ? {}
+      : listCalendar(
+          context,
+          request,
+          createWindow(period.startDate, period.endDate, localTime.timeZone),
+        ),
+  ]);
+  return [...Object.entries(calendarLists), ...taskLists.map((list) => ['tasks', list])];
+}
+
+function buildEntry(collection, document, localTime) {
+  const citation = buildCitation({ collection, document }, localTime);
+  const { date, time } = citation.date ? toLocalDateTime(citation.date, localTime.timeZone) : {};
+  const isOverdue = collection === 'tasks' && date < localTime.today;
+  return {
+    document,
+    citation: { ...citation, isOverdue, occurrenceDate: document.occurrenceDate ?? null },
+    // Overdue and undated tasks come last, so that they never crowd out the period itself.
+    sortKey: `${Number(isOverdue || !date)} ${date ?? '~'} ${time ?? ''}`,
+  };
+}
+
+function listAgreementStatements(entries) {
+  return entries
+    .flatMap(({ document }, index) =>
+      listAgreements(document).map(({ text }) => ({
+        text,
+        section: 'agreements',
+        citationIndexes: [index],
+      })),
+    )
+    .slice(0, MAX_AGREEMENT_COUNT);
+}
+
+/** Answers from the member's tasks, meetings and events. No model takes part, so no date is invented. */
+export async function answerSchedule(context, request) {
+  const { intent, localTime } = request;
+  const period = resolvePeriod(intent, localTime.today);
+  const lists = await loadLists(context, request, period);
+  const allEntries = lists
+    .flatMap(([collection, { documents }]) =>
+      documents
+        .filter((document) => hasSubject(document, intent.subject))
+        .map((document) => buildEntry(collection, document, localTime)),
+    )
+    .sort((first, second) =>
+      first.sortKey < second.sortKey ? -1 : Number(first.sortKey > second.sortKey),
+    );
+
+  const now = toInstant(context.clock.now());
+  const isUpcoming = ({ citation: { collection, date } }) =>
+    isDateOnly(date) ? collection !== 'events' : date >= now;
+  const entries = intent.isNextOnly ? allEntries.filter(isUpcoming).slice(0, 1) : allEntries;
+  const shownEntries = entries.slice(0, MAX_ENTRY_COUNT);
+  const counts = { meetings: 0, events: 0, tasks: 0, overdue: 0 };
+  for (const { citation } of entries)
+    counts[citation.isOverdue ? 'overdue' : citation.collection] += 1;
+  const statements = intent.isSummary ? listAgreementStatements(shownEntries) : [];
+
+  return {
+    schedule: {
+      period,
+      counts,
+      hasMore: !intent.isNextOnly && lists.some(([, list]) => list.hasMore),
+    },
+    citations: shownEntries.map(({ citation }) => citation),
+    statements,
+    sourceItems: statements.map(({ citationIndexes: [index] }) => ({
+      collection: 'meetings',
+      id: shownEntries[index].document.id,
+    })),
+  };
+}

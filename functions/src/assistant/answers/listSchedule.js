@@ -1,0 +1,108 @@
+/** Reads what a member has in a `createWindow` result, from the items themselves. */
+import { listTerms } from '../../../domain/assistant/terms.js';
+import { listEventOccurrences, overlapsWindow } from '../../../domain/calendar/occurrences.js';
+import { addDays, toLocalDateTime } from '../../../domain/dates.js';
+import { findAttendee, listParticipants } from '../../../domain/meetings/participants.js';
+import { getSourceEventKey } from '../../../domain/meetings/sourceEvents.js';
+import { TASK_STATUSES } from '../../../domain/tasks/collections.js';
+import { queryReadable } from '../items.js';
+
+const TASK_READ_LIMIT = 50;
+const MEETING_READ_LIMIT = 40;
+const EVENT_READ_LIMIT = 70;
+const SERIES_READ_LIMIT = 60;
+
+const OPEN_STATUSES = TASK_STATUSES.filter((status) => status !== 'done');
+
+/** Whether the title, the tags or the people of `document` hold any term of `subject`, if it has one. */
+export function hasSubject(document, subject) {
+  if (!subject) return true;
+  const names = document.organizerId ? listParticipants(document).map(({ name }) => name) : [];
+  const terms = listTerms([document.title, ...(document.tags ?? []), ...names].join(' '));
+  return listTerms(subject).some((term) => terms.includes(term));
+}
+
+/** Dates and instants compare as strings, so the bounds have a margin of one day for any time zone. */
+const queryNearWindow = (query, { startDate, endDate }) =>
+  query
+    .where('endAt', '>=', addDays(startDate, -1))
+    .where('startAt', '<', addDays(endDate, 1))
+    .orderBy('endAt')
+    .orderBy('startAt');
+
+export async function listMeetings(context, { member, reader }, window) {
+  const query = queryNearWindow(queryReadable(context, member, 'meetings'), window);
+  const { documents, hasMore } = await reader.listItems('meetings', query, MEETING_READ_LIMIT);
+  return { documents: documents.filter((meeting) => overlapsWindow(meeting, window)), hasMore };
+}
+
+/** Resolves to the open tasks due from `startDate` to before `endDate`. Either bound can be null. */
+export async function listTasks(context, { member, reader, localTime }, { startDate, endDate }) {
+  let query = queryReadable(context, member, 'tasks').where('status', 'in', OPEN_STATUSES);
+  query = query.where('dueAt', '>=', startDate ? addDays(startDate, -1) : '');
+  if (endDate) query = query.where('dueAt', '<', addDays(endDate, 1));
+  const { documents, hasMore } = await reader.listItems(
+    'tasks',
+    query.orderBy('dueAt'),
+    TASK_READ_LIMIT,
+  );
+  function isDueInPeriod({ dueAt }) {
+    const { date } = toLocalDateTime(dueAt, localTime.timeZone);
+    return (!startDate || date >= startDate) && (!endDate || date < endDate);
+  }
+  return { documents: documents.filter(isDueInPeriod), hasMore };
+}
+
+export function listUndatedTasks(context, { member, reader }) {
+  const query = queryReadable(context, member, 'tasks')
+    .where('status', 'in', OPEN_STATUSES)
+    .where('dueAt', '==', null);
+  return reader.listItems('tasks', query, TASK_READ_LIMIT);
+}
+
+/** Resolves to one document per occurrence, without the events of hidden calendar sources. */
+async function listOccurrences(context, { member, reader }, window) {
+  const events = queryReadable(context, member, 'events');
+  const [nearby, series, hiddenSources] = await Promise.all([
+    reader.listItems('events', queryNearWindow(events, window), EVENT_READ_LIMIT),
+    reader.listItems('events', events.where('recurrenceRule', '>', ''), SERIES_READ_LIMIT),
+    queryReadable(context, member, 'calendarSources')
+      .where('isVisible', '==', false)
+      .select()
+      .get(),
+  ]);
+  const hiddenIds = hiddenSources.docs.map(({ id }) => id);
+  const documents = [
+    ...nearby.documents.filter((event) => !event.recurrenceRule),
+    ...series.documents,
+  ]
+    .filter((event) => !hiddenIds.includes(event.sourceId))
+    .flatMap((event) =>
+      listEventOccurrences(event, window).map((occurrence) => ({
+        ...event,
+        ...occurrence,
+        recurrenceRule: null,
+      })),
+    );
+  return { documents, hasMore: nearby.hasMore || series.hasMore };
+}
+
+/** Resolves to `{ meetings, events }`. A meeting that is also a calendar event is listed once. */
+export async function listCalendar(context, request, window) {
+  const [meetings, events] = await Promise.all([
+    listMeetings(context, request, window),
+    listOccurrences(context, request, window),
+  ]);
+  const isMeetingCopy = (event) =>
+    meetings.documents.some(
+      (meeting) =>
+        (meeting.icsUid === event.externalUid && meeting.startAt === event.startAt) ||
+        meeting.sourceEventKey === getSourceEventKey(event, event),
+    );
+  const isAttending = (meeting) =>
+    findAttendee(meeting, request.member.id)?.response !== 'declined';
+  return {
+    meetings: { ...meetings, documents: meetings.documents.filter(isAttending) },
+    events: { ...events, documents: events.documents.filter((event) => !isMeetingCopy(event)) },
+  };
+}
