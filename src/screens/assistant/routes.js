@@ -1,1 +1,3 @@
-export const ASSISTANT_ROUTES = {};
+import { AssistantScreen } from './AssistantScreen';
+
+export const ASSISTANT_ROUTES = { Assistant: AssistantScreen };

@@ -10,6 +10,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { SPACE } from '../../constants/layout';
 import { useTranslation } from '../../hooks/useTranslation';
 import { selectIsContentLoading } from '../../store/search/selectors';
+import { RelatedResults } from '../assistant/RelatedResults';
 import { KindFilter } from './KindFilter';
 import { SearchField } from './SearchField';
 import { SearchResultRow } from './SearchResultRow';
@@ -76,8 +77,16 @@ export function SearchScreen() {
               <SearchResultRow result={item} />
             </CardSegment>
           )}
-          ListEmptyComponent={
-            <NoResults page={page} onShowAll={() => changeRequest({ collection: null })} />
+          ListFooterComponent={
+            <RelatedResults
+              query={page.query}
+              collection={request.collection}
+              shownResults={page.results}
+            >
+              {page.results.length === 0 ? (
+                <NoResults page={page} onShowAll={() => changeRequest({ collection: null })} />
+              ) : null}
+            </RelatedResults>
           }
           keyboardDismissMode="on-drag"
           onEndReached={handleEndReached}

@@ -1,1 +1,7 @@
-export const ASSISTANT_INDEXES = {};
+import { compareByField } from '../../utils/sortedArrays';
+
+export const ASSISTANT_INDEXES = {
+  chatMessages: {
+    newestFirst: { getKeys: () => ['all'], compare: compareByField('createdAt', 'desc') },
+  },
+};
