@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupItemsByDay } from '../../../functions/domain/calendar/days';
+import { isMeetingOccurrence } from '../../../functions/domain/calendar/isMeetingOccurrence';
 import {
   createWindow,
   listEventOccurrences,
@@ -7,7 +8,6 @@ import {
 } from '../../../functions/domain/calendar/occurrences';
 import { addDays, isDateOnly } from '../../../functions/domain/dates';
 import { getSourceEventKey } from '../../../functions/domain/meetings/sourceEvents';
-import { isImported } from '../../../functions/domain/meetings/status';
 import { selectIndex, selectList } from '../documents/selectors';
 import { getValue } from '../documents/shardedMap';
 import { selectTimeZone } from '../session/selectors';
@@ -42,14 +42,12 @@ export const selectCalendarData = createSelector(
   }),
 );
 
-/** An imported meeting can be one occurrence of a series in the feed, which all share its UID. */
 function hasMeeting({ meetingsByUid, meetingsByEvent }, event, occurrence) {
-  const feedMeetings = (event.externalUid && getValue(meetingsByUid, event.externalUid)) || [];
-  const linkedMeetings = getValue(meetingsByEvent, getSourceEventKey(event, occurrence)) ?? [];
-  return (
-    feedMeetings.some((meeting) => !isImported(meeting) || meeting.startAt === event.startAt) ||
-    linkedMeetings.some(({ status }) => status !== 'cancelled')
-  );
+  const candidates = [
+    ...(getValue(meetingsByUid, event.externalUid ?? '') ?? []),
+    ...(getValue(meetingsByEvent, getSourceEventKey(event, occurrence)) ?? []),
+  ];
+  return candidates.some((meeting) => isMeetingOccurrence(meeting, event, occurrence));
 }
 
 function listEventItems(data, window) {
