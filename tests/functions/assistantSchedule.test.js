@@ -14,7 +14,7 @@ const buildInterval = (start) => ({ startAt: `${start}:00:00.000Z`, endAt: `${st
 
 describe('tasks', () => {
   beforeEach(async () => {
-    await addItem('tasks', 'Friday', { dueAt: '2027-01-15' });
+    await addItem('tasks', 'Friday', { dueAt: '2027-01-15', priority: 'urgent' });
     await addItem('tasks', 'Overdue', { dueAt: '2027-01-04' });
     await addItem('tasks', 'Sunday night', { dueAt: '2027-01-17T22:30:00.000Z' });
     await addItem('tasks', 'Monday in Madrid', { dueAt: '2027-01-17T23:30:00.000Z' });
@@ -25,6 +25,7 @@ describe('tasks', () => {
   test.each([
     ['What is due this week?', ['Friday', 'Sunday night', 'Overdue']],
     ['¿Qué vence la semana que viene?', ['Monday in Madrid']],
+    ['¿Qué tareas urgentes tengo?', ['Friday']],
     ['What is overdue?', ['Overdue']],
     [
       'What are my open tasks?',

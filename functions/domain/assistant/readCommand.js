@@ -12,7 +12,7 @@ const COURTESY =
 const CREATE_VERB =
   '(?:create|add|make|set up|set|new|cr[eé]a(?:r|me)?|a[nñ][aá]d(?:e|ir|eme)|agrega(?:r)?|ap[uú]nta(?:r|me)?|an[oó]ta(?:r|me)?|pon(?:er|me)?|haz|nuev[ao])';
 const SCHEDULE_VERB =
-  '(?:schedule|book|arrange|organi[sz]e|plan|programa(?:r|me)?|agenda(?:r|me)?|convoca(?:r)?|organiza(?:r)?|fija(?:r)?|monta(?:r)?)';
+  '(?:schedule|book|arrange|organi[sz]e|programa(?:r|me)?|agenda(?:r|me)?|convoca(?:r)?|organiza(?:r)?|fija(?:r)?|monta(?:r)?)';
 const ARTICLE = '(?:(?:me )?(?:an?|una?|another|otra) )';
 const NEW = '(?:(?:new|nuev[ao]) )?';
 const MEETING_NOUN = '(?:meeting|call|reuni[oó]n|llamada|videollamada)';
@@ -26,12 +26,20 @@ const TASK_PATTERNS = [
   `${CREATE_VERB} ${ARTICLE}?(?:la )?${NEW}(?:task|to-?do|reminder|tarea|recordatorio)${WORD_END}(.*)`,
   `(?:remind me|recu[eé]rdame|recordarme) (?!${QUESTION_WORD}${WORD_END})(.*)`,
   `(?:add|put|a[nñ]ade|a[nñ]adir|agrega) (.+?) (?:to|on|a) (?:my|the|mis?|las?) (?:tasks?|to-?do|list|tareas|lista)(?: list| de tareas)?${WORD_END}(.*)`,
+  '(?:task|to-?do|tarea): (.*)',
+  '(?:ap[uú]nta(?:me)?|an[oó]ta(?:me)?) (?!una reuni[oó]n)(.*)',
 ].map(createPattern);
 
+/** A statement of something to do is a command only when it has a date and asks nothing. */
+const OBLIGATION_PATTERN = createPattern(
+  `(?:i (?:need|have) to|tengo que|hay que) (?!.*(?:\\?|\\b(?:know|see|saber|ver)\\b))(.*)`,
+);
+
 const MEETING_PATTERNS = [
-  `(?:${CREATE_VERB}|${SCHEDULE_VERB}) ${ARTICLE}?${NEW}(${MEETING_NOUN}${WORD_END}.*)`,
+  `(?:${CREATE_VERB}|${SCHEDULE_VERB}|plan) ${ARTICLE}?${NEW}(${MEETING_NOUN}${WORD_END}.*)`,
   `${CREATE_VERB} ${ARTICLE}${NEW}((?:\\S+ ){1,3}meeting${WORD_END}.*)`,
   `${SCHEDULE_VERB} ${ARTICLE}${NEW}(.*)`,
+  '(?:schedule|book|programa|convoca) (?:the|la|el) (.*)',
 ].map(createPattern);
 
 const TITLE_PREFIX_PATTERN =
@@ -103,6 +111,9 @@ export function readCommand(text, options) {
   const taskText = matchCommand(line, TASK_PATTERNS);
   if (taskText !== undefined) return { collection: 'tasks', fields: readTask(taskText, options) };
   const meetingText = matchCommand(line, MEETING_PATTERNS);
-  if (meetingText === undefined) return null;
-  return { collection: 'meetings', fields: readMeeting(meetingText, options) };
+  if (meetingText !== undefined)
+    return { collection: 'meetings', fields: readMeeting(meetingText, options) };
+  const obligationText = matchCommand(line, [OBLIGATION_PATTERN]);
+  const fields = obligationText && readTask(obligationText, options);
+  return fields?.date ? { collection: 'tasks', fields } : null;
 }

@@ -7,6 +7,9 @@ const TASK_WORDS = createWordSet(`task tasks due deadline deadlines overdue pend
   vence vencen vencia vencio vencimiento vencimientos entregar entregas pendiente pendientes vencida
   vencidas vencido atrasada atrasadas atrasado retrasadas`);
 const OVERDUE_PATTERN = /\b(overdue|late|past due|(vencid|atrasad|retrasad)[oa]s?)\b/;
+const PRIORITY_PATTERN =
+  /\b(?:(urgent(?:es?)?)|(?:high|top) priority|important(?:es?)?|prioritarias|(?:prioridad alta|alta prioridad))\b/;
+const TIME_QUESTION_PATTERN = /^(?:when|what time|cuando|a que hora)\b/;
 const CALENDAR_WORDS =
   createWordSet(`meeting meetings event events appointment appointments calendar
   calls free busy reunion reuniones reuno evento eventos cita citas calendario llamadas libre ocupado
@@ -17,18 +20,18 @@ const NEXT_WORDS = createWordSet('next proxima proximo siguiente');
 
 /** Words that a schedule question can hold without being about anything else. */
 const SCHEDULE_FILLERS = createWordSet(`show list tell give need got get look looks like up coming
-  upcoming planned plan plans scheduled happening going open left still done finish late past time
+  upcoming planned plan plans scheduled happening going open left still late work focus past time
   before until end rest morning afternoon evening first hey ok whats dime muestra muestrame ensename
   dame lista hacer toca queda quedan tuve tuvimos hubo previsto prevista previstas programado
   programadas planes abiertas proximas proximos antes fin final resto hora manana tarde noche primera
   pinta viene debo dia`);
 
 const SUMMARY_PATTERN =
-  /^(?:(?:please|por favor|can you|could you|me|puedes|podrias|and|y|now|ahora) )*(?:resume(?:me)?(?:l[oa])?|resumir(?:me)?(?:l[oa])?)\b|\b(?:summari[sz]e|summary|recap|sum (?:it )?up|brief me|key points|resumen|puntos clave)\b/;
+  /^(?:(?:please|por favor|can you|could you|me|puedes|podrias|and|y|now|ahora) )*(?:resume(?:me)?(?:l[oa])?|resumir(?:me)?(?:l[oa])?)\b|\b(?:summari[sz]e|summary|recap|sum (?:it )?up|brief me|key points|resumen|puntos clave|de que (?:trata|va))\b/;
 const OUTCOME_PATTERN =
-  /\b(?:agreed?|agreements|decided?|decisions|discuss(?:ed)?|happened|say|said|acord(?:amos|o|aron)|acuerdos|decidi(?:mos|o|eron)|decisiones|habl(?:amos|o)|dij(?:e|o|imos)|paso)\b/;
+  /\b(?:agreed?|agreements|action items|acciones|decided?|decisions|discuss(?:ed)?|happened|say|said|acord(?:amos|o|aron)|acuerdos|decidi(?:mos|o|eron)|decisiones|habl(?:amos|o)|dij(?:e|o|imos)|paso)\b/;
 const SUMMARY_FILLERS =
-  createWordSet(`give write make need want short brief quick most hazme haz dame
+  createWordSet(`give create crea write make need want short brief quick most hazme haz dame
   escribe quiero necesito breve called titled titulada`);
 const LATEST_WORDS = createWordSet('last latest recent previous ultima ultimo reciente anterior');
 const COLLECTION_PATTERNS = Object.entries({
@@ -62,8 +65,14 @@ function readSummary(text, period) {
   return isOutcome ? { type: 'summary', collection, period, isLatest, subject } : null;
 }
 
+function readPriorities(text) {
+  const match = text.match(PRIORITY_PATTERN);
+  if (!match) return null;
+  return match[1] ? ['urgent'] : ['high', 'urgent'];
+}
+
 function readSchedule(text, period, previousIntent) {
-  const [head, personText = ''] = text.split(/\b(?:with|con)\b/);
+  const [head, personText = ''] = text.replace(PRIORITY_PATTERN, 'tasks').split(/\b(?:with|con)\b/);
   const words = listWords(head);
   const hasWord = (wordSet) => words.some((word) => wordSet.has(word));
   const knownWords = [
@@ -75,9 +84,11 @@ function readSchedule(text, period, previousIntent) {
     NEXT_WORDS,
   ];
   const isKnown = (word) => knownWords.some((wordSet) => wordSet.has(word));
-  if (!words.every(isKnown)) return null;
+  // "When is the budget meeting tomorrow?" names an item of the schedule by a word of its own.
+  const canNameItem = period && hasWord(CALENDAR_WORDS) && TIME_QUESTION_PATTERN.test(head);
+  if (!canNameItem && !words.every(isKnown)) return null;
 
-  const asksForTasks = hasWord(TASK_WORDS) || /\b(to do|que hacer)\b/.test(head);
+  const asksForTasks = hasWord(TASK_WORDS) || /\b(to do|(que|por) hacer)\b/.test(head);
   const asksForCalendar = hasWord(CALENDAR_WORDS);
   const isNextOnly = !period && hasWord(NEXT_WORDS);
   // "When is it due?" is about one item of the conversation.
@@ -94,9 +105,8 @@ function readSchedule(text, period, previousIntent) {
     period: period ?? inherited.period ?? null,
     isOverdueOnly: !period && OVERDUE_PATTERN.test(head),
     isNextOnly,
-    subject: listWords(personText)
-      .filter((word) => !isKnown(word))
-      .join(' '),
+    priorities: readPriorities(text),
+    subject: [...words, ...listWords(personText)].filter((word) => !isKnown(word)).join(' '),
   };
 }
 
@@ -105,7 +115,7 @@ function readSchedule(text, period, previousIntent) {
  * the conversation if there is one. The result has a `type`:
  *
  * - `command`: `{ collection, fields }` of an item to propose
- * - `schedule`: `{ scope, period, isOverdueOnly, isNextOnly, subject }`; `scope` is `tasks`,
+ * - `schedule`: `{ scope, period, isOverdueOnly, isNextOnly, priorities, subject }`; `scope` is `tasks`,
  *   `calendar` or `all`
  * - `summary`: `{ collection, period, isLatest, subject }` of the item to summarize
  * - `notice`: `{ notice }`, a fixed reply

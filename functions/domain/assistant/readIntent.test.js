@@ -25,6 +25,9 @@ test.each([
   ['Remind me tomorrow to pay the rent', { title: 'Pay the rent', date: '2027-01-14' }],
   ['add buy paper to my to-do list', { title: 'Buy paper', date: null }],
   ['Add a task to review the NDA !high #legal', { priority: 'high', tags: ['legal'] }],
+  ['Tengo que llamar al banco mañana', { title: 'Llamar al banco', date: '2027-01-14' }],
+  ['Apunta llamar al banco', { title: 'Llamar al banco' }],
+  ['Task: send invoice', { title: 'Send invoice' }],
   ['create a task', { title: '' }],
 ])('"%s" proposes a task', (message, fields) => {
   expect(readMessage(message)).toMatchObject({ type: 'command', collection: 'tasks', fields });
@@ -59,6 +62,7 @@ test.each([
     { title: 'Budget review', durationMinutes: 90 },
   ],
   ['convoca una reunión de media hora el lunes', { date: '2027-01-18', durationMinutes: 30 }],
+  ['Schedule the budget review for Friday at 10', { title: 'Budget review', date: '2027-01-15' }],
   ['set up a meeting in 2 hours', { time: '02:30', durationMinutes: 60 }],
 ])('"%s" proposes a meeting', (message, fields) => {
   expect(readMessage(message)).toMatchObject({ type: 'command', collection: 'meetings', fields });
@@ -77,6 +81,8 @@ test.each([
   ['reuniones del 5 de enero', 'calendar', '2027-01-05', '2027-01-06'],
   ['¿Qué vence en febrero?', 'tasks', '2027-02-01', '2027-03-01'],
   ['Am I free this weekend?', 'calendar', '2027-01-16', '2027-01-18'],
+  ['What should I work on today?', 'all', '2027-01-13', '2027-01-14'],
+  ['When is the budget meeting tomorrow?', 'calendar', '2027-01-14', '2027-01-15'],
   ['Summarize my day', 'all', '2027-01-13', '2027-01-14'],
   ['Resume mi día', 'all', '2027-01-13', '2027-01-14'],
 ])('"%s" asks for the schedule', (message, scope, startDate, endDate) => {
@@ -92,6 +98,7 @@ test.each([
   ['Resume la última nota de voz', { collection: 'voiceNotes', isLatest: true, subject: '' }],
   ['Resume la reunión del lunes', { collection: 'meetings', period: { startDate: '2027-01-11' } }],
   ['What did we agree in the last meeting?', { collection: 'meetings', isLatest: true }],
+  ['¿De qué trata la nota Dudas?', { collection: 'notes', subject: 'dudas' }],
   ['Resúmelo', { collection: null, subject: '' }],
 ])('"%s" asks for a summary', (message, fields) => {
   expect(readMessage(message)).toMatchObject({ type: 'summary', ...fields });
@@ -104,6 +111,8 @@ test.each([
   'How much is the rent per month?',
   'When is the NDA due?',
   'When is it due?',
+  'I need to know the price agreed for Friday',
+  'What did I finish last week?',
   'Who was in the meeting?',
   'What did we agree about the lease?',
 ])('"%s" is a question about content', (message) => {

@@ -57,6 +57,7 @@ export const assistantMessages = {
           overdue: { one: '1 overdue task', other: '%{count} overdue tasks' },
         },
         empty: {
+          filtered: 'Nothing matches that.',
           tasks: 'No tasks to do.',
           calendar: 'No meetings or events.',
           all: 'No meetings, events or tasks.',
@@ -155,6 +156,7 @@ export const assistantMessages = {
           overdue: { one: '1 tarea vencida', other: '%{count} tareas vencidas' },
         },
         empty: {
+          filtered: 'No hay nada que coincida.',
           tasks: 'No hay tareas pendientes.',
           calendar: 'No hay reuniones ni eventos.',
           all: 'No hay reuniones, eventos ni tareas.',

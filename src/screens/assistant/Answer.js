@@ -74,7 +74,8 @@ function ScheduleHeading({ schedule: { period, counts, hasMore }, intent, shownC
   }
 
   function getSummary() {
-    if (totalCount === 0) return t(`assistant.schedule.empty.${intent.scope}`);
+    const emptyKey = intent.subject || intent.priorities ? 'filtered' : intent.scope;
+    if (totalCount === 0) return t(`assistant.schedule.empty.${emptyKey}`);
     const parts = countEntries.map(([name, count]) =>
       t(`assistant.schedule.counts.${name}`, { count }),
     );

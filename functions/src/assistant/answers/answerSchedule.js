@@ -81,6 +81,7 @@ export async function answerSchedule(context, request) {
     .flatMap(([collection, { documents }]) =>
       documents
         .filter((document) => hasSubject(document, intent.subject))
+        .filter(({ priority }) => !priority || (intent.priorities?.includes(priority) ?? true))
         .map((document) => buildEntry(collection, document, localTime)),
     )
     .sort((first, second) =>
