@@ -7,6 +7,7 @@ import {
 } from '../../domain/access/schemas.js';
 import { DAY_MS, HOUR_MS } from '../../domain/durations.js';
 import { copyDisplayName } from '../members/directory.js';
+import { CONFIGURATION_CHECK_TRIGGER } from '../operator/configurationCheck.js';
 import { ACCESS_MAIL_TEMPLATES } from './accessMails.js';
 import { decideAccessRequest, requestAccess } from './accessRequests.js';
 import { inviteMembers, resendInvitation, withdrawInvitation } from './invitations.js';
@@ -53,6 +54,7 @@ export const accessFeature = {
     updateMember: { access: 'admin', schema: memberUpdateSchema, handle: updateMember },
   },
   triggers: {
+    checkConfiguration: CONFIGURATION_CHECK_TRIGGER,
     updateDirectory: {
       event: 'written',
       document: 'users/{uid}',

@@ -1,10 +1,11 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { ACCOUNT_COMMANDS } from './accountCommands.js';
+import { CHECK_COMMAND } from './configurationCheck.js';
 import { ORG_COMMANDS } from './orgCommands.js';
 
 /** Each command is `{ usage, schema, run(context, options) }`. `run` resolves to the text to print. */
-const COMMANDS = { ...ORG_COMMANDS, ...ACCOUNT_COMMANDS };
+const COMMANDS = { ...ORG_COMMANDS, ...ACCOUNT_COMMANDS, check: CHECK_COMMAND };
 
 const OPTIONS = {
   project: { type: 'string' },
