@@ -1,6 +1,8 @@
 import indexes from '../../firestore.indexes.json';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/domain/durations.js';
+import { indexItem } from '../../functions/src/assistant/indexing/indexItem.js';
 import { computeMinutesHash } from '../../functions/src/meetings/computeMinutesHash.js';
+import { getMember } from '../../functions/src/members/getMember.js';
 import { runOperatorCommand } from '../../functions/src/operator/runOperatorCommand.js';
 import { ACCESS_REQUEST, setUpOrg } from '../support/access.js';
 import { addDocument, fillAccount, SAMPLE_DOCUMENTS } from '../support/dataRights.js';
@@ -92,6 +94,16 @@ test('a full account leaves only its ID, and only in meetings that colleagues ke
   await createTestMeeting(server, { organizer: member });
   await createTestMeeting(server, { organizer: admin, people: [member] });
   await createTestMeeting(server, { organizer: admin, people: [{ email: member.email }] });
+  const indexedItems = [
+    [member, { collection: 'tasks', id: 'tasks' }],
+    ...keptMeetings.map(({ id }) => [admin, { collection: 'meetings', id }]),
+  ];
+  const indexAllItems = async (items) => {
+    for (const [{ uid }, item] of items)
+      await indexItem(context, await getMember(context, uid), item);
+  };
+  await indexAllItems(indexedItems);
+  await server.runJob('sendEmailReminders');
   await server.callFunction('requestAccess', { ...ACCESS_REQUEST, email: member.email });
   const otherAdmin = await createMember(context, { role: 'admin' });
   await server.callFunction('inviteMembers', { emails: [member.email], locale: 'en' }, otherAdmin);
@@ -101,6 +113,8 @@ test('a full account leaves only its ID, and only in meetings that colleagues ke
   expect(await findTraces(member.uid)).toEqual(
     expect.arrayContaining([
       `auth/${member.uid}`,
+      `reminderJobs/${member.uid}`,
+      expect.stringMatching(/\/contentChunks\//),
       expect.stringMatching(/^storage\/.*\.zip$/),
       expect.stringMatching(/^storage\/.*\.m4a$/),
     ]),
@@ -108,6 +122,8 @@ test('a full account leaves only its ID, and only in meetings that colleagues ke
 
   await deleteAccount();
   await runBothPasses();
+  // The `indexMeeting` trigger does this in a deployment.
+  await indexAllItems(indexedItems.slice(1));
   server.advanceClock(3 * DAY_MS);
 
   const keptPaths = keptMeetings.map(({ id }) => `meetings/${id}`);

@@ -41,6 +41,7 @@ export const SAMPLE_DOCUMENTS = {
     corrections: { 0: 'the roof leaks' },
   },
   scripts: { title: 'Kickoff talk', bodyMd: '# Welcome\n\n---\n\n# Plan' },
+  chatMessages: { role: 'user', content: 'When is the site visit?' },
   conflictCopies: { collection: 'notes', documentId: 'notes', field: 'bodyMd', text: 'Older text' },
 };
 

@@ -41,7 +41,7 @@ export const dataRightsMessages = {
       title: 'Privacy',
       readers: {
         title: 'Your work is yours',
-        text: 'Colleagues and admins see your name, your address and the meetings you share with them. Nothing else.',
+        text: 'Colleagues and admins see your name, address and role, and the meetings you share with them. Nothing else.',
       },
       content: {
         title: 'Stored in Europe',
@@ -111,7 +111,7 @@ export const dataRightsMessages = {
       title: 'Privacidad',
       readers: {
         title: 'Tu trabajo es tuyo',
-        text: 'Tu equipo y los administradores ven tu nombre, tu dirección y las reuniones que compartís. Nada más.',
+        text: 'Tu equipo y los administradores ven tu nombre, tu dirección, tu rol y las reuniones que compartís. Nada más.',
       },
       content: {
         title: 'Alojado en Europa',
