@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCollection } from '../sync/defineCollection.js';
 
 export const LOCALES = ['es', 'en'];
-export const MAX_DISPLAY_NAME_LENGTH = 80;
+const MAX_DISPLAY_NAME_LENGTH = 80;
 
 export const displayNameSchema = z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH);
 
