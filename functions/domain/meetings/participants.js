@@ -1,9 +1,12 @@
 import { deriveId } from '../deriveId.js';
+import { foldText } from '../search/foldText.js';
 import { inviteeSchema } from './collections.js';
 import { listValidEntries } from './entries.js';
 
-const compareParticipants = (first, second) =>
-  (first.name ?? first.email ?? '').localeCompare(second.name ?? second.email ?? '');
+/** Not `localeCompare`, which is slow on Hermes: each row of a list sorts its meeting's people. */
+const getSortKey = ({ name, email, id }) => `${foldText(name ?? email ?? '')}\n${id}`;
+
+const compareParticipants = (first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1);
 
 /** The key of a person in `invitees` and `attendees`. It is the same in every meeting. */
 export const getParticipantId = ({ memberId, email }) => memberId ?? deriveId('attendee', email);

@@ -15,7 +15,7 @@ import {
   updateMeeting,
 } from './meetingTransactions.js';
 
-export const MAX_DAILY_RECIPIENT_COUNT = 500;
+const MAX_DAILY_RECIPIENT_COUNT = 500;
 
 /** Returns `[id, attendee]` for each invitee. Only the address decides who is a member. */
 async function resolveInvitees(context, meeting, organizer, invitees) {

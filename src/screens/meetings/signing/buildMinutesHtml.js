@@ -4,8 +4,8 @@ import { listActionItems, listAgreements } from '../../../../functions/domain/me
 import { describeActionItem, formatAbsoluteTime } from './recordFormat';
 
 const STYLES = `
-@page { margin: 17mm; }
-body { margin: 0; color: #1A1A1A; font: 11pt/1.5 Inter, -apple-system, Roboto, sans-serif; overflow-wrap: anywhere; }
+@page { size: A4; margin: 18mm; }
+body { margin: 0; color: #1A1A1A; font: 11pt/1.5 -apple-system, Roboto, sans-serif; overflow-wrap: anywhere; }
 h1 { margin: 0; font-size: 20pt; line-height: 1.25; }
 h2 { margin: 18pt 0 6pt; font-size: 13pt; color: #1565C0; break-after: avoid; }
 .minutes :is(h1, h2, h3) { margin: 10pt 0 4pt; font-size: 11.5pt; color: inherit; }
