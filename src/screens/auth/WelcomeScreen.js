@@ -22,7 +22,7 @@ export function WelcomeScreen({ navigation }) {
   const { t, locale } = useTranslation();
   const dispatch = useDispatch();
   const signOutReason = useSelector(selectSignOutReason);
-  const { control, handleSubmit } = useSchemaForm(requestCodeSchema, { email: '' });
+  const { control, handleSubmit, getValues } = useSchemaForm(requestCodeSchema, { email: '' });
   const codeRequest = useRequest(async ({ email }) => {
     await dispatch(requestCode(email));
     navigation.navigate('CodeSignIn', { email });
@@ -81,6 +81,11 @@ export function WelcomeScreen({ navigation }) {
             onPress={handleSendCode}
           />
           <Button variant="tonal" label={t('auth.password')} onPress={handlePassword} />
+          <Button
+            variant="text"
+            label={t('requestAccess.title')}
+            onPress={() => navigation.navigate('RequestAccess', getValues())}
+          />
         </View>
         <Text variant="bodySmall" color="onSurfaceVariant" style={styles.promise}>
           <Icon name="shield-check-outline" size={15} /> {t('auth.promise')}

@@ -1,3 +1,4 @@
+import { RequestAccessScreen } from '../access/RequestAccessScreen';
 import { CodeSignInScreen } from './CodeSignInScreen';
 import { PasswordSignInScreen } from './PasswordSignInScreen';
 import { WelcomeScreen } from './WelcomeScreen';
@@ -6,4 +7,5 @@ export const AUTH_ROUTES = {
   Welcome: WelcomeScreen,
   CodeSignIn: CodeSignInScreen,
   PasswordSignIn: PasswordSignInScreen,
+  RequestAccess: RequestAccessScreen,
 };
