@@ -7,7 +7,7 @@ const INVITATION_TEXT = {
     subject: `${orgName} has invited you to Pauta`,
     introduction: 'Pauta is a private place for your tasks, calendar, notes and meetings.',
     steps: `Open the app, enter ${email} and tap “Send code”. This invitation works for ${INVITATION_LIFETIME_DAYS} days.`,
-    install: 'Get the app here:',
+    install: 'Get the app',
     conflict: `${email} already has a Pauta account in another organisation, and an address can belong to only one. Ask ${orgName} to invite a different address.`,
   }),
   es: ({ orgName, email }) => ({
@@ -15,7 +15,7 @@ const INVITATION_TEXT = {
     introduction:
       'Pauta es un lugar privado para tus tareas, tu calendario, tus notas y tus reuniones.',
     steps: `Abre la aplicación, escribe ${email} y pulsa «Enviar código». Esta invitación caduca en ${INVITATION_LIFETIME_DAYS} días.`,
-    install: 'Descarga la aplicación aquí:',
+    install: 'Descargar la aplicación',
     conflict: `${email} ya tiene una cuenta de Pauta en otra organización, y cada dirección solo puede estar en una. Pide a ${orgName} que invite a otra dirección.`,
   }),
 };
@@ -50,11 +50,9 @@ async function createInvitationMail(context, { to: email, parameters }) {
   const otherOrgMember = await getMemberByEmail(context, email);
   const { locale } = otherOrgMember ?? invitation;
   const text = INVITATION_TEXT[locale]({ orgName, email });
-  const installParagraphs = appInstallUrl ? [`${text.install}\n${appInstallUrl}`] : [];
-  const paragraphs = otherOrgMember
-    ? [text.conflict]
-    : [text.introduction, ...installParagraphs, text.steps];
-  return { locale, subject: text.subject, paragraphs };
+  if (otherOrgMember) return { locale, subject: text.subject, paragraphs: [text.conflict] };
+  const link = appInstallUrl && { label: text.install, url: appInstallUrl };
+  return { locale, subject: text.subject, paragraphs: [text.introduction, text.steps], link };
 }
 
 async function createAccessRequestMail(context, { to, parameters }) {

@@ -5,6 +5,7 @@ const TEXT_BY_LOCALE = {
   en: {
     exportReady: {
       subject: 'Your Pauta export is ready',
+      linkLabel: 'Download my data',
       paragraphs: [
         `Download your data from the link below. It works for ${EXPORT_LIFETIME_DAYS} days, and then we delete the file.`,
         'Anyone with the link can download it, so don’t forward this email.',
@@ -25,6 +26,7 @@ const TEXT_BY_LOCALE = {
   es: {
     exportReady: {
       subject: 'Tu exportación de Pauta está lista',
+      linkLabel: 'Descargar mis datos',
       paragraphs: [
         `Descarga tus datos con el enlace de abajo. Caduca en ${EXPORT_LIFETIME_DAYS} días, y después borramos el archivo.`,
         'Cualquiera que tenga el enlace puede descargarlo, así que no reenvíes este correo.',
@@ -56,8 +58,8 @@ async function createExportReadyMail(context, mail) {
     expiresInS: Math.floor((expiresAtMs - context.clock.now()) / SECOND_MS),
     fileName: 'pauta-export.zip',
   });
-  const content = createStaticMail(context, mail);
-  return { ...content, paragraphs: [...content.paragraphs, url] };
+  const { linkLabel, ...content } = createStaticMail(context, mail);
+  return { ...content, link: { label: linkLabel, url } };
 }
 
 export const DATA_RIGHTS_MAIL_TEMPLATES = {

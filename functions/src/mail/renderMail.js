@@ -11,8 +11,11 @@ const renderParagraph = (text) =>
 const renderCode = (code) =>
   `<p style="margin:0 0 16px;padding:16px;border-radius:14px;background:#E3F2FD;color:#0D47A1;font-size:32px;font-weight:700;letter-spacing:6px;text-align:center">${escapeHtml(code)}</p>`;
 
+const renderLink = ({ label, url }) =>
+  `<a href="${escapeHtml(url)}" style="display:block;padding:12px;border-radius:14px;background:#1565C0;color:#FFFFFF;font-weight:600;text-align:center;text-decoration:none">${escapeHtml(label)}</a>`;
+
 /**
- * Returns the subject, plain text and HTML of a mail from the one layout.
+ * Returns the subject, plain text and HTML of a mail from the one layout. `link` is `{ label, url }`.
  * `messageOptions` passes nodemailer fields such as `replyTo` and `attachments` through.
  */
 export function renderMail({
@@ -21,6 +24,7 @@ export function renderMail({
   heading = subject,
   code,
   paragraphs,
+  link,
   messageOptions,
 }) {
   const footer = FOOTER_BY_LOCALE[locale];
@@ -32,10 +36,12 @@ export function renderMail({
 <h1 style="margin:0 0 16px;font-size:22px;line-height:28px">${escapeHtml(heading)}</h1>
 ${code ? renderCode(code) : ''}
 ${paragraphs.map(renderParagraph).join('\n')}
+${link ? renderLink(link) : ''}
 </div>
 <p style="color:#5F6368;font-size:13px;text-align:center">${footer}</p>
 </body>
 </html>`;
-  const text = [heading, code, ...paragraphs, footer].filter(Boolean).join('\n\n');
+  const linkText = link && `${link.label}:\n${link.url}`;
+  const text = [heading, code, ...paragraphs, linkText, footer].filter(Boolean).join('\n\n');
   return { ...messageOptions, subject, text, html };
 }
