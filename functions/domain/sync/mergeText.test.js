@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { mergeText } from './mergeText.js';
 
 test.each([
@@ -22,4 +23,37 @@ test('a conflict keeps the preferred line and the other edits of both sides', ()
   const result = mergeText({ baseText: 'a\n\nb', preferredText: 'x\n\nb', otherText: 'y\n\nB' });
 
   expect(result).toEqual({ text: 'x\n\nB', hasConflict: true });
+});
+
+test('a merge drops no line that either side still holds, unless the other side removed it', () => {
+  const editsArbitrary = fc.array(fc.tuple(fc.nat(6), fc.nat(1), fc.boolean()), { maxLength: 4 });
+  function editLines(baseLines, edits, sideName) {
+    const lines = [...baseLines];
+    edits.forEach(([index, removalCount, isInserted], editIndex) =>
+      lines.splice(index, removalCount, ...(isInserted ? [`${sideName}${editIndex}`] : [])),
+    );
+    return lines;
+  }
+  const baseLines = ['a', 'b', 'c', 'd', 'e'];
+
+  fc.assert(
+    fc.property(editsArbitrary, editsArbitrary, (preferredEdits, otherEdits) => {
+      const preferredLines = editLines(baseLines, preferredEdits, 'preferred');
+      const otherLines = editLines(baseLines, otherEdits, 'other');
+
+      const { text, hasConflict } = mergeText({
+        baseText: baseLines.join('\n'),
+        preferredText: preferredLines.join('\n'),
+        otherText: otherLines.join('\n'),
+      });
+
+      const reachableLines = [...text.split('\n'), ...(hasConflict ? otherLines : [])];
+      const expectedLines = [...preferredLines, ...otherLines].filter(
+        (line) =>
+          !baseLines.includes(line) || (preferredLines.includes(line) && otherLines.includes(line)),
+      );
+      expect(reachableLines).toEqual(expect.arrayContaining(expectedLines));
+    }),
+    { seed: 1, numRuns: 2000 },
+  );
 });

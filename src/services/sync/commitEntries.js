@@ -50,48 +50,63 @@ async function readDocuments(connection, transaction, documentKeys) {
   return new Map(await Promise.all(pairs));
 }
 
+function writePlan(connection, transaction, plan, serverDocuments) {
+  for (const [documentKey, document] of plan.documents) {
+    const serverDocument = serverDocuments.get(documentKey) ?? null;
+    if (document === serverDocument) continue;
+    writeDocument(connection, transaction, parseDocumentKey(documentKey), serverDocument, document);
+  }
+}
+
+async function hasChangedSinceRead(connection, serverDocuments) {
+  const currentDocuments = await runTransaction(connection.firestore, (transaction) =>
+    readDocuments(connection, transaction, [...serverDocuments.keys()]),
+  );
+  return !isEqual([...currentDocuments], [...serverDocuments]);
+}
+
 /**
  * Commits `entries` of one stream in one transaction, and resolves to the result of `planCommit`.
  * The stream's receipt commits with them, so an entry whose acknowledgement was lost is skipped.
  * `cachedDocuments` maps each written document key to the device's copy, or null.
  */
-export function commitEntries(connection, { entries, cachedDocuments, serverNow }) {
+export async function commitEntries(connection, { entries, cachedDocuments, serverNow }) {
   const receiptReference = getReference(connection, {
     collection: 'outboxReceipts',
     documentId: entries[0].streamId,
   });
+  let lastReadDocuments = new Map();
 
-  return runTransaction(connection.firestore, async (transaction) => {
+  async function applyEntries(transaction) {
     const [receiptSnapshot, serverDocuments] = await Promise.all([
       transaction.get(receiptReference),
       readDocuments(connection, transaction, [...cachedDocuments.keys()]),
     ]);
+    lastReadDocuments = serverDocuments;
     const receipt = { ...EMPTY_RECEIPT, ...receiptSnapshot.data() };
     const newEntries = entries
       .filter((entry) => !isApplied(receipt, entry.sequence))
       .map((entry) => ({ ...entry, editedAt: Math.min(entry.editedAt, serverNow) }));
     const plan = planCommit({ entries: newEntries, serverDocuments, cachedDocuments });
 
-    for (const [documentKey, document] of plan.documents) {
-      const serverDocument = serverDocuments.get(documentKey) ?? null;
-      if (document === serverDocument) continue;
-      writeDocument(
-        connection,
-        transaction,
-        parseDocumentKey(documentKey),
-        serverDocument,
-        document,
-      );
-    }
+    writePlan(connection, transaction, plan, serverDocuments);
     if (newEntries.length > 0) {
-      transaction.set(receiptReference, {
-        ...recordSequences(
-          receipt,
-          newEntries.map((entry) => entry.sequence),
-        ),
-        expiresAt: new Date(serverNow + RECEIPT_LIFETIME_MS),
-      });
+      const sequences = newEntries.map((entry) => entry.sequence);
+      const expiresAt = new Date(serverNow + RECEIPT_LIFETIME_MS);
+      transaction.set(receiptReference, { ...recordSequences(receipt, sequences), expiresAt });
     }
     return plan;
-  });
+  }
+
+  try {
+    return await runTransaction(connection.firestore, applyEntries);
+  } catch (error) {
+    // After a concurrent write, the rules judge these writes against a document that they were not planned for.
+    if (
+      error.code === 'permission-denied' &&
+      (await hasChangedSinceRead(connection, lastReadDocuments))
+    )
+      throw Object.assign(new Error('A document changed during the commit'), { code: 'aborted' });
+    throw error;
+  }
 }

@@ -16,14 +16,19 @@ import {
  */
 export const closeSession =
   (reason = null) =>
-  async (dispatch, getState, { auth, sync }) => {
+  async (dispatch, getState, { auth, pushService, sync }) => {
     const uid = selectUid(getState());
     if (!uid) return;
     const locale = selectLocale(getState());
     const keepUnsentWork = reason !== null && reason !== 'deleted';
     const closing = sync.close({ keepUnsentWork });
     dispatch(sessionClosed(reason));
-    await Promise.all([closing, dispatch(saveDeviceSettings({ locale })), auth.signOut()]);
+    await Promise.all([
+      closing,
+      dispatch(saveDeviceSettings({ locale })),
+      pushService.clearReminders(),
+      auth.signOut(),
+    ]);
   };
 
 export const openSession =

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
+import { createFakePushService } from '../../../dev/createFakePushService';
 import { COLLECTION_NAMES } from '../../../functions/domain/collectionRegistry';
 import { createRemote } from '../../../src/services/sync/createRemote';
 import { createSyncService } from '../../../src/services/sync/createSyncService';
@@ -75,6 +76,7 @@ export async function launchStore(member, device = createTestDevice()) {
   const connectRemote = (uid) =>
     instrumentRemote(createRemote({ firestore, callFunction, uid }), device, counters);
   const services = {
+    pushService: createFakePushService(),
     ...device,
     storage: limitToProcess(device.storage, () => !runningApps.has(app)),
     auth: {
