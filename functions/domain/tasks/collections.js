@@ -11,18 +11,18 @@ export const TASK_STATUSES = ['backlog', 'todo', 'in_progress', 'review', 'done'
 export const TASK_PRIORITIES = ['low', 'medium', 'high', 'urgent'];
 export const DEFAULT_PRIORITY = 'medium';
 
-export const MAX_PROJECT_NAME_LENGTH = 80;
+const MAX_PROJECT_NAME_LENGTH = 80;
 export const MAX_DESCRIPTION_LENGTH = 20_000;
 export const MAX_TAG_COUNT = 20;
 export const MAX_TAG_LENGTH = 40;
-export const MAX_CHECKLIST_TEXT_LENGTH = 500;
-export const MAX_COMMENT_LENGTH = 5000;
+const MAX_CHECKLIST_TEXT_LENGTH = 500;
+const MAX_COMMENT_LENGTH = 5000;
 
 export const projectNameSchema = z.string().trim().min(1).max(MAX_PROJECT_NAME_LENGTH);
 export const tagSchema = z.string().trim().min(1).max(MAX_TAG_LENGTH);
 export const checklistTextSchema = z.string().trim().min(1).max(MAX_CHECKLIST_TEXT_LENGTH);
 export const commentBodySchema = z.string().trim().min(1).max(MAX_COMMENT_LENGTH);
-export const descriptionSchema = z.string().max(MAX_DESCRIPTION_LENGTH);
+const descriptionSchema = z.string().max(MAX_DESCRIPTION_LENGTH);
 
 const TASK_PARENT = { collection: 'tasks', field: 'taskId' };
 
