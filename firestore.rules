@@ -25,6 +25,116 @@ service cloud.firestore {
       allow update: if isActiveOwner(uid) && isValidProfileWrite();
     }
 
+    function isMemberOfOrg(orgId) {
+      return isActiveMember() && getProfile().orgId == orgId;
+    }
+
+    function isAdminOfOrg(orgId) {
+      return isMemberOfOrg(orgId) && getProfile().role == 'admin';
+    }
+
+    match /orgs/{orgId} {
+      allow get: if isMemberOfOrg(orgId);
+    }
+
+    match /orgs/{orgId}/members/{uid} {
+      allow read: if isAdminOfOrg(orgId) || (isMemberOfOrg(orgId) && resource.data.status == 'active');
+    }
+
+    match /invitations/{invitationId} {
+      allow read: if isAdminOfOrg(resource.data.orgId);
+    }
+
+    match /accessRequests/{requestId} {
+      allow read: if isAdminOfOrg(resource.data.orgId);
+    }
+
+    // The chunks, under users/{uid}/assistant, have no rule: only the server reads them.
+    match /users/{uid}/chatMessages/{messageId} {
+      allow read: if isActiveOwner(uid);
+    }
+
+    match /users/{uid}/events/{documentId} {
+      // Only the server writes the events of a calendar source.
+      function isOwnEvent() {
+        return resource == null || resource.data.get('sourceId', null) == null;
+      }
+
+      // Both bounds are dates, or both are instants.
+      function hasValidInterval(data) {
+        return data.startAt.size() == data.endAt.size()
+          && (data.startAt < data.endAt || (data.startAt == data.endAt && isInstant(data.startAt)));
+      }
+
+      allow read: if isActiveOwner(uid);
+      allow delete: if isActiveOwner(uid) && isOwnEvent();
+      allow create, update: if isActiveOwner(uid) && isOwnEvent() && isValidEventsWrite()
+        && hasValidInterval(request.resource.data);
+    }
+
+    // A list query must filter on both fields.
+    function canReadMeeting(meeting) {
+      return isActiveMember()
+        && meeting.orgId == getProfile().orgId
+        && request.auth.uid in meeting.attendeeIds;
+    }
+
+    match /meetings/{meetingId} {
+      function isOrganizer(meeting) {
+        return canReadMeeting(meeting) && meeting.organizerId == request.auth.uid;
+      }
+
+      function isPrivateDraft(meeting) {
+        return meeting.status == 'draft' && meeting.attendeeIds == [request.auth.uid];
+      }
+
+      function isContentUpdate(before, after) {
+        return before.status in ['draft', 'invited', 'held']
+          && !after.diff(before).affectedKeys().hasAny(['orgId', 'organizerId', 'attendeeIds', 'status', 'icsUid'])
+          && (before.status == 'draft' || after.get('trashedAt', null) == null);
+      }
+
+      // The transaction that creates a meeting reads it first.
+      allow get: if resource == null && isActiveMember();
+      allow read: if canReadMeeting(resource.data);
+      allow create: if isOrganizer(request.resource.data)
+        && isPrivateDraft(request.resource.data)
+        && isValidMeetingsWrite();
+      allow update: if isOrganizer(resource.data)
+        && isContentUpdate(resource.data, request.resource.data)
+        && isValidMeetingsWrite();
+      allow delete: if isOrganizer(resource.data) && isPrivateDraft(resource.data);
+
+      match /signatures/{signerId} {
+        allow read: if canReadMeeting(get(/databases/$(database)/documents/meetings/$(meetingId)).data);
+      }
+    }
+
+    match /users/{uid}/notebooks/{documentId} {
+      allow read, delete: if isActiveOwner(uid);
+      allow create, update: if isActiveOwner(uid) && isValidNotebooksWrite();
+    }
+
+    match /users/{uid}/notes/{documentId} {
+      allow read, delete: if isActiveOwner(uid);
+      allow create, update: if isActiveOwner(uid) && isValidNotesWrite();
+    }
+
+    match /users/{uid}/canvases/{documentId} {
+      allow read, delete: if isActiveOwner(uid);
+      allow create, update: if isActiveOwner(uid) && isValidCanvasesWrite();
+    }
+
+    match /users/{uid}/scripts/{documentId} {
+      allow read, delete: if isActiveOwner(uid);
+      allow create, update: if isActiveOwner(uid) && isValidScriptsWrite();
+    }
+
+    match /users/{uid}/calendarSources/{documentId} {
+      allow read: if isActiveOwner(uid);
+      allow update: if isActiveOwner(uid) && isValidCalendarSourcesWrite();
+    }
+
     // Whether a create or update touches only `fields` and the sync metadata.
     function isSyncedWrite(fields) {
       let data = request.resource.data;
@@ -63,8 +173,9 @@ service cloud.firestore {
 
     match /users/{uid}/outboxReceipts/{streamId} {
       function isValidReceipt(data) {
-        return data.keys().hasOnly(['lastSequence', 'expiresAt'])
+        return data.keys().hasOnly(['lastSequence', 'skippedSequences', 'expiresAt'])
           && data.lastSequence is int
+          && data.get('skippedSequences', []) is list
           && data.expiresAt is timestamp;
       }
 
@@ -90,6 +201,11 @@ service cloud.firestore {
     match /users/{uid}/comments/{documentId} {
       allow read, delete: if isActiveOwner(uid);
       allow create, update: if isActiveOwner(uid) && isValidCommentsWrite();
+    }
+
+    match /users/{uid}/voiceNotes/{documentId} {
+      allow read, delete: if isActiveOwner(uid);
+      allow create, update: if isActiveOwner(uid) && isValidVoiceNotesWrite();
     }
 
     function isValidProfileWrite() {
@@ -144,6 +260,103 @@ service cloud.firestore {
         && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
         && data.taskId is string && data.taskId.size() >= 1 && data.taskId.size() <= 128
         && data.body is string && data.body.size() >= 1 && data.body.size() <= 5000;
+    }
+
+    function isValidEventsWrite() {
+      let data = request.resource.data;
+      return isSyncedWrite(["trashedAt","title","location","startAt","endAt","timeZone","recurrenceRule","excludedDates","seriesId","seriesDate","reminders","reminderChannels"])
+        && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
+        && data.title is string && data.title.size() >= 1 && data.title.size() <= 200
+        && (!('location' in data) || data.location is string && data.location.size() <= 300)
+        && (isDate(data.startAt) || isInstant(data.startAt))
+        && (isDate(data.endAt) || isInstant(data.endAt))
+        && data.timeZone is string && data.timeZone.size() >= 1 && data.timeZone.size() <= 64
+        && (!('recurrenceRule' in data) || (data.recurrenceRule is string && data.recurrenceRule.size() <= 100 || data.recurrenceRule == null))
+        && (!('excludedDates' in data) || data.excludedDates is map && data.excludedDates.size() <= 2000)
+        && (!('seriesId' in data) || (data.seriesId is string && data.seriesId.size() >= 1 && data.seriesId.size() <= 128 || data.seriesId == null))
+        && (!('seriesDate' in data) || (isDate(data.seriesDate) || data.seriesDate == null))
+        && (!('reminders' in data) || data.reminders is list && data.reminders.size() <= 5)
+        && (!('reminderChannels' in data) || data.reminderChannels is list && data.reminderChannels.size() <= 2 && data.reminderChannels.hasOnly(["push","email"]));
+    }
+
+    function isValidCalendarSourcesWrite() {
+      let data = request.resource.data;
+      return isSyncedWrite(["trashedAt","name","color","isVisible","hasReminders"])
+        && (!('trashedAt' in data) || data.trashedAt == null)
+        && data.name is string && data.name.size() >= 1 && data.name.size() <= 80
+        && data.color in ["#00897B","#AB47BC","#E65100","#E91E63","#5C6BC0","#388E3C","#8D6E63","#607D8B"]
+        && (!('isVisible' in data) || data.isVisible is bool)
+        && (!('hasReminders' in data) || data.hasReminders is bool);
+    }
+
+    function isValidMeetingsWrite() {
+      let data = request.resource.data;
+      return isSyncedWrite(["trashedAt","orgId","organizerId","attendeeIds","status","icsUid","title","startAt","endAt","timeZone","location","reminders","reminderChannels","sourceEventKey","agendaMd","minutesMd","invitees","agreements","actionItems"])
+        && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
+        && data.orgId is string && data.orgId.size() >= 1 && data.orgId.size() <= 128
+        && data.organizerId is string && data.organizerId.size() >= 1 && data.organizerId.size() <= 128
+        && data.attendeeIds is list && data.attendeeIds.size() <= 101 && data.attendeeIds.join('').size() <= 12928
+        && data.status in ["draft","invited","held","minutes_closed","signed","cancelled"]
+        && data.icsUid is string && data.icsUid.size() >= 1 && data.icsUid.size() <= 1000
+        && data.title is string && data.title.size() >= 1 && data.title.size() <= 200
+        && (isDate(data.startAt) || isInstant(data.startAt))
+        && (isDate(data.endAt) || isInstant(data.endAt))
+        && data.timeZone is string && data.timeZone.size() >= 1 && data.timeZone.size() <= 64
+        && (!('location' in data) || data.location is string && data.location.size() <= 300)
+        && (!('reminders' in data) || data.reminders is list && data.reminders.size() <= 5)
+        && (!('reminderChannels' in data) || data.reminderChannels is list && data.reminderChannels.size() <= 2 && data.reminderChannels.hasOnly(["push","email"]))
+        && (!('sourceEventKey' in data) || (data.sourceEventKey is string && data.sourceEventKey.size() <= 200 || data.sourceEventKey == null))
+        && (!('agendaMd' in data) || data.agendaMd is string && data.agendaMd.size() <= 20000)
+        && (!('minutesMd' in data) || data.minutesMd is string && data.minutesMd.size() <= 100000)
+        && (!('invitees' in data) || data.invitees is map && data.invitees.size() <= 100)
+        && (!('agreements' in data) || data.agreements is map && data.agreements.size() <= 100)
+        && (!('actionItems' in data) || data.actionItems is map && data.actionItems.size() <= 100);
+    }
+
+    function isValidNotebooksWrite() {
+      let data = request.resource.data;
+      return isSyncedWrite(["trashedAt","name"])
+        && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
+        && data.name is string && data.name.size() >= 1 && data.name.size() <= 80;
+    }
+
+    function isValidNotesWrite() {
+      let data = request.resource.data;
+      return isSyncedWrite(["trashedAt","notebookId","title","bodyMd","isPinned","formerTitles"])
+        && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
+        && data.notebookId is string && data.notebookId.size() >= 1 && data.notebookId.size() <= 128
+        && data.title is string && data.title.size() >= 1 && data.title.size() <= 200
+        && (!('bodyMd' in data) || data.bodyMd is string && data.bodyMd.size() <= 200000)
+        && (!('isPinned' in data) || data.isPinned is bool)
+        && (!('formerTitles' in data) || data.formerTitles is list && data.formerTitles.size() <= 20 && data.formerTitles.join('').size() <= 4000);
+    }
+
+    function isValidCanvasesWrite() {
+      let data = request.resource.data;
+      return isSyncedWrite(["trashedAt","noteId","strokes"])
+        && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
+        && data.noteId is string && data.noteId.size() >= 1 && data.noteId.size() <= 128
+        && (!('strokes' in data) || data.strokes is map && data.strokes.size() <= 4000);
+    }
+
+    function isValidVoiceNotesWrite() {
+      let data = request.resource.data;
+      return isSyncedWrite(["trashedAt","title","durationS","lang","meetingId","corrections"])
+        && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
+        && data.title is string && data.title.size() >= 1 && data.title.size() <= 200
+        && data.durationS is int && data.durationS >= 0 && data.durationS <= 3600
+        && data.lang in ["es","en"]
+        && (!('meetingId' in data) || (data.meetingId is string && data.meetingId.size() >= 1 && data.meetingId.size() <= 128 || data.meetingId == null))
+        && (!('corrections' in data) || data.corrections is map && data.corrections.size() <= 2000);
+    }
+
+    function isValidScriptsWrite() {
+      let data = request.resource.data;
+      return isSyncedWrite(["trashedAt","title","bodyMd","prompterSpeed"])
+        && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
+        && data.title is string && data.title.size() >= 1 && data.title.size() <= 200
+        && (!('bodyMd' in data) || data.bodyMd is string && data.bodyMd.size() <= 300000)
+        && (!('prompterSpeed' in data) || data.prompterSpeed is int && data.prompterSpeed >= 1 && data.prompterSpeed <= 10);
     }
 
     function isValidConflictCopiesWrite() {
