@@ -9,6 +9,7 @@ import { createServices } from '../src/services/createServices';
 import { connectToEmulators } from './connectToEmulators';
 import { createBrowserStandIns } from './preview/createBrowserStandIns';
 import { getPorts } from './settings';
+import { withMediaHost } from './withMediaHost';
 
 const ANDROID_EMULATOR_HOST = '10.0.2.2';
 
@@ -20,10 +21,14 @@ const [serverHost, serverPort] = (
 ).split(':');
 const isLoopback = ['localhost', '127.0.0.1'].includes(serverHost);
 const loopbackHost = Platform.OS === 'android' ? ANDROID_EMULATOR_HOST : '127.0.0.1';
+const host = isLoopback ? loopbackHost : serverHost;
 
-const device = { ...createDeviceServices(), ...(isBrowser && createBrowserStandIns()) };
+const device = withMediaHost(
+  { ...createDeviceServices(), ...(isBrowser && createBrowserStandIns()) },
+  host,
+);
 const firebase = connectToEmulators({
-  host: isLoopback ? loopbackHost : serverHost,
+  host,
   ports: getPorts(serverPort),
   persistence: isBrowser ? browserLocalPersistence : getReactNativePersistence(device.storage),
 });

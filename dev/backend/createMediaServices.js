@@ -15,7 +15,7 @@ export function createMediaServices(ports) {
   return {
     modelClient: createModelClient(getModelOptions(modelSettings)),
     objectStorage: createS3Storage({
-      bucketUrl: `http://${process.env.PAUTA_MEDIA_HOST ?? '127.0.0.1'}:${ports.media}`,
+      bucketUrl: `http://127.0.0.1:${ports.media}`,
       region: 'local',
       accessKeyId: 'local',
       secretAccessKey: 'local',

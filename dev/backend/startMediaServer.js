@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { createWriteStream, mkdirSync, rmSync } from 'node:fs';
 import { appendFile, readdir, rename, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import serveStatic from 'serve-static';
@@ -14,18 +13,11 @@ const CORS_HEADERS = {
   'Access-Control-Allow-Headers': '*',
 };
 
-const findLanAddress = () =>
-  Object.values(networkInterfaces())
-    .flat()
-    .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
-
 /**
  * The part of the S3 protocol that `createS3Storage` uses, over files in one directory. It checks
  * no signature, and expects the parts of an upload in order. Without `dataDirectory` it starts empty.
  */
 export async function startMediaServer({ host, ports, dataDirectory }) {
-  // Signed URLs name this host, and a phone must be able to reach it. The emulators inherit it.
-  process.env.PAUTA_MEDIA_HOST ??= host === '0.0.0.0' ? (findLanAddress() ?? '127.0.0.1') : host;
   const directory = dataDirectory ? `${dataDirectory}-media` : `.cache/media-${ports.media}`;
   if (!dataDirectory) rmSync(directory, { recursive: true, force: true });
   mkdirSync(directory, { recursive: true });
