@@ -7,7 +7,7 @@ const toLevel = (decibels = SILENCE_DECIBELS) =>
 /**
  * Runs one recording at a time on `driver`, which has `requestPermission()` and `open(options)`.
  * `open` resolves to `{ fileName, record(), pause(), readStatus(), close() }`, and calls
- * `options.onEnd({ isAtLimit })` if the platform ends the recording.
+ * `options.onEnd(durationS)` if the platform ends the recording, with 0 for an unknown duration.
  */
 export function createRecorder(driver) {
   const listeners = new Set();
@@ -47,10 +47,10 @@ export function createRecorder(driver) {
     return { fileName: capture.fileName, durationS: finalDurationS };
   }
 
-  async function endSession({ isAtLimit }) {
+  async function endSession(durationS) {
     if (!session) return;
     const { onEnd } = session;
-    if (isAtLimit) session.durationS = session.maxDurationS;
+    session.durationS = Math.max(session.durationS, durationS);
     onEnd(await stop());
   }
 
@@ -64,7 +64,7 @@ export function createRecorder(driver) {
 
   function handleTimer() {
     pollStatus();
-    if (session?.durationS >= session?.maxDurationS) endSession({ isAtLimit: true });
+    if (session?.durationS >= session?.maxDurationS) endSession(session.durationS);
   }
 
   return {

@@ -12,7 +12,7 @@ const getFile = (fileName) => new File(Paths.document, fileName);
 const audioFiles = {
   getUri: async (fileName) => getFile(fileName).uri,
   /** Resolves to 0 for a missing file. */
-  getByteCount: async (fileName) => getFile(fileName).size,
+  getByteCount: async (fileName) => getFile(fileName).size ?? 0,
   readBase64: (fileName) => getFile(fileName).base64(),
   async remove(fileName) {
     if (getFile(fileName).exists) getFile(fileName).delete();

@@ -8,6 +8,7 @@ import {
 } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
+import { SECOND_MS } from '../../../functions/domain/durations';
 import { RECORDING_BIT_RATE } from '../../../functions/domain/voice/collections';
 
 const KEEP_AWAKE_TAG = 'recorder';
@@ -49,13 +50,13 @@ export const microphoneDriver = {
       throw error;
     }
     if (!allowsBackgroundRecording) await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
-    let isPaused = false;
-    const subscription = recorder.addListener(
-      'recordingStatusUpdate',
-      ({ isFinished, hasError }) => {
-        if (isFinished) onEnd({ isAtLimit: IS_ANDROID && !hasError && !isPaused });
-      },
-    );
+    // Android runs no JavaScript timer in the background, so the limit must be native there.
+    const hasNativeLimit = IS_ANDROID && allowsBackgroundRecording;
+    // A stopped recorder has no duration. This is the epoch time of second 0, or null while paused.
+    let originMs = null;
+    const subscription = recorder.addListener('recordingStatusUpdate', ({ isFinished }) => {
+      if (isFinished) onEnd(originMs === null ? 0 : (Date.now() - originMs) / SECOND_MS);
+    });
 
     return {
       // The path of the document directory changes when the app is updated.
@@ -66,17 +67,16 @@ export const microphoneDriver = {
         durationS: recorder.currentTime || 0,
         decibels: recorder.getStatus().metering,
       }),
-      // Android runs no JavaScript timer in the background, so the limit must be native there.
       record() {
-        isPaused = false;
         // After a call, iOS can still count a halted recorder as recording, and would ignore `record`.
         if (recorder.getStatus().isRecording) recorder.pause();
+        if (hasNativeLimit) originMs = Date.now() - recorder.currentTime * SECOND_MS;
         recorder.record(
-          IS_ANDROID ? { forDuration: maxDurationS - recorder.currentTime } : undefined,
+          hasNativeLimit ? { forDuration: maxDurationS - recorder.currentTime } : undefined,
         );
       },
       pause() {
-        isPaused = true;
+        originMs = null;
         recorder.pause();
       },
       async close() {
