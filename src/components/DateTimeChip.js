@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDateFormat } from '../hooks/useDateFormat';
@@ -54,6 +54,26 @@ function InlinePicker({ mode, initialValue, onConfirm }) {
   );
 }
 
+/**
+ * Android's picker is a dialog of its own, which resets to `value` whenever a handler's identity
+ * changes. The element is created once, so that a render of the parent keeps the selection.
+ */
+function DialogPicker({ mode, initialValue, onConfirm, onDismiss }) {
+  const onConfirmRef = useRef(onConfirm);
+  useEffect(() => {
+    onConfirmRef.current = onConfirm;
+  });
+  const [picker] = useState(() => (
+    <Picker
+      mode={mode}
+      value={initialValue}
+      onChange={(value) => onConfirmRef.current(value)}
+      onDismiss={onDismiss}
+    />
+  ));
+  return picker;
+}
+
 /** A chip that opens the platform's picker. `mode` is `date` or `time`, and `value` such a string or null. */
 export function DateTimeChip({ mode, value, label, placeholder, icon, onChange }) {
   const { today, formatDate } = useDateFormat();
@@ -69,14 +89,11 @@ export function DateTimeChip({ mode, value, label, placeholder, icon, onChange }
   }
 
   function renderPicker() {
-    // Android's picker is a dialog of its own.
-    if (Platform.OS === 'android')
-      return (
-        <Picker mode={mode} value={initialValue} onChange={handleConfirm} onDismiss={closePicker} />
-      );
+    const pickerProps = { mode, initialValue, onConfirm: handleConfirm };
+    if (Platform.OS === 'android') return <DialogPicker {...pickerProps} onDismiss={closePicker} />;
     return (
       <Sheet title={label} onClose={closePicker}>
-        <InlinePicker mode={mode} initialValue={initialValue} onConfirm={handleConfirm} />
+        <InlinePicker {...pickerProps} />
       </Sheet>
     );
   }
