@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use } from 'react';
+import { createContext, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
@@ -7,8 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ACTION_BUTTON_CLEARANCE, SPACE } from '../constants/layout';
 import { SyncBanner } from './SyncBanner';
 
-/** Clears a focused field of the keyboard and of a footer above it. */
-const FOCUSED_FIELD_OFFSET = 88;
+const MIN_FIELD_OFFSET = 88;
+
+/** The distance from a focused field to the keyboard, which clears the footer between them. */
+const FieldOffsetContext = createContext(MIN_FIELD_OFFSET);
 
 /** The frame of every screen: safe areas, `header`, the sync banner, and a `footer` that rides the keyboard. */
 export function Screen({
@@ -21,6 +23,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const [fieldOffset, setFieldOffset] = useState(MIN_FIELD_OFFSET);
   const frameStyle = {
     backgroundColor: colors[background],
     paddingTop: insets.top,
@@ -34,14 +37,22 @@ export function Screen({
     paddingBottom: bottomInset + SPACE.md,
   };
 
+  function handleFooterLayout({ nativeEvent: { layout } }) {
+    setFieldOffset(Math.max(layout.height - bottomInset + SPACE.md, MIN_FIELD_OFFSET));
+  }
+
   return (
     <View style={[styles.fill, frameStyle]}>
       {header}
       {hasSyncBanner ? <SyncBanner /> : null}
-      <View style={styles.fill}>{children}</View>
+      <FieldOffsetContext value={fieldOffset}>
+        <View style={styles.fill}>{children}</View>
+      </FieldOffsetContext>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View style={[styles.footer, footerStyle]}>{footer}</View>
+          <View onLayout={handleFooterLayout} style={[styles.footer, footerStyle]}>
+            {footer}
+          </View>
         </KeyboardStickyView>
       ) : null}
     </View>
@@ -53,7 +64,7 @@ export function ScrollContent({ hasActionButton = false, style, ...props }) {
   return (
     <KeyboardAwareScrollView
       {...props}
-      bottomOffset={FOCUSED_FIELD_OFFSET}
+      bottomOffset={use(FieldOffsetContext)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, hasActionButton && styles.clearance, style]}
     />

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -56,13 +57,22 @@ export function ToastHost() {
     else Toast.hide();
   }, [latestToast]);
 
+  const tabBarHeight = insets.bottom + TAB_BAR_CLEARANCE;
+  // The library's own `avoidKeyboard` does nothing on Android, and covers a toolbar on iOS.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + TAB_BAR_CLEARANCE + ACTION_BUTTON_CLEARANCE}
-      visibilityTime={VISIBLE_MS}
-    />
+    <KeyboardStickyView
+      offset={{ opened: tabBarHeight }}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      <Toast
+        avoidKeyboard={false}
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={tabBarHeight + ACTION_BUTTON_CLEARANCE}
+        visibilityTime={VISIBLE_MS}
+      />
+    </KeyboardStickyView>
   );
 }
 
