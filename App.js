@@ -4,6 +4,7 @@ import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -43,7 +44,7 @@ export function App({ services }) {
           <SafeAreaProvider>
             <KeyboardProvider>
               <ThemeProvider>
-                <ErrorBoundary FallbackComponent={ErrorFallback}>
+                <ErrorBoundary FallbackComponent={ErrorFallback} onError={hideSplashScreen}>
                   {areFontsLoaded || fontError ? <RootNavigator /> : null}
                 </ErrorBoundary>
                 <ToastHost />
