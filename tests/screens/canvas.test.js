@@ -9,14 +9,14 @@ import { waitUntil } from '../support/waitUntil';
 let member;
 let app;
 
-async function dragFinger(start, end) {
+async function dragFinger(start, end, finalState = State.END) {
   const endEvent = { ...end, translationX: end.x - start.x, translationY: end.y - start.y };
   await act(async () => {
     fireGestureHandler(getByGestureTestId('canvas-pan'), [
       { ...start, state: State.BEGAN },
       { ...start, state: State.ACTIVE, translationX: 0, translationY: 0 },
       { ...endEvent, state: State.ACTIVE },
-      { ...endEvent, state: State.END },
+      { ...endEvent, state: finalState },
     ]);
   });
 }
@@ -51,6 +51,13 @@ test('a stroke is saved with its tool, colour and width', async () => {
   await expectStoredStrokes([
     { tool: 'highlighter', color: 'green', width: 30, points: [0, 10, 100, 10] },
   ]);
+});
+
+test('a touch that the system cancels draws nothing', async () => {
+  await dragFinger({ x: 0, y: 80 }, { x: 12, y: 80 }, State.CANCELLED);
+  await drawLine(10);
+
+  await expectStoredStrokes([{ points: [0, 10, 100, 10] }]);
 });
 
 test('every finished stroke survives an offline restart', async () => {

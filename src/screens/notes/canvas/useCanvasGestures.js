@@ -68,6 +68,10 @@ export function useCanvasGestures({ canDraw, onStroke }) {
       const { x, y, scale } = liveViewport.get();
       liveViewport.set({ x: x + event.changeX, y: y + event.changeY, scale });
     })
+    .onEnd((event, isSuccess) => {
+      // The system cancels a touch that becomes its own gesture, such as Android's swipe back.
+      if (!isSuccess) cancelStroke();
+    })
     .onFinalize(() => {
       if (isDrawing.get()) scheduleOnRN(finishStroke, livePoints.get());
       else scheduleOnRN(setViewport, liveViewport.get());
