@@ -27,7 +27,8 @@ export function SegmentedControl({ options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && selectedStyle]}>
+            {/* Android drops the radius of a flattened view that later gets a background. */}
+            <View collapsable={false} style={[styles.segment, isSelected && selectedStyle]}>
               <Text
                 variant="labelMedium"
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}

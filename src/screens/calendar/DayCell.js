@@ -51,8 +51,9 @@ export function DayNumber({ day: { date, items }, isSelected, isMuted }) {
 
   const { fill = 'transparent', text } = getColors();
   const restingVariant = isMuted ? 'bodyMedium' : 'labelLarge';
+  // Android drops the radius of a flattened view that later gets a background.
   return (
-    <View style={[styles.number, { backgroundColor: fill }]}>
+    <View collapsable={false} style={[styles.number, { backgroundColor: fill }]}>
       <Text
         variant={isSelected || isToday ? 'titleSmall' : restingVariant}
         color={text}
