@@ -86,6 +86,16 @@ test('pressing a notification opens its task', async () => {
   expect(await app.findByDisplayValue('Pay rent')).toBeTruthy();
 });
 
+test('a notification that launches the app opens its task', async () => {
+  const { app, reminder } = await launchWithReminder();
+  jest.spyOn(app.device.pushService, 'subscribe').mockImplementationOnce((onResponse) => {
+    onResponse({ action: 'open', reminder });
+    return () => {};
+  });
+  const restartedApp = await app.restart();
+  expect(await restartedApp.findByDisplayValue('Pay rent')).toBeTruthy();
+});
+
 test('a snoozed reminder returns in ten minutes, and survives the next refill', async () => {
   const { app, member, reminder } = await launchWithReminder();
   app.device.clock.now = () => REMIND_MS;
