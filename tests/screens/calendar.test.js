@@ -1,4 +1,5 @@
 import { act, fireEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createSchedule, fromSchedule } from '../../functions/domain/calendar/schedule';
@@ -43,7 +44,7 @@ async function openView(viewName, device) {
 async function pickValue(app, chipLabel, instant) {
   await app.pressLabel(chipLabel);
   fireEvent(await app.findByTestId('date-time-picker'), 'valueChange', {}, new Date(instant));
-  await app.pressText('Done');
+  if (Platform.OS === 'ios') await app.pressText('Done');
 }
 
 const expectProfile = (expectedFields) =>
