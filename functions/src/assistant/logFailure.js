@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 
 /** Logs a failure that has a fallback. The error's message is left out, because it can hold content. */
 export function logFailure(operation, error) {

@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import { HOUR_MS, MINUTE_MS } from '../../domain/durations.js';
 import { claimLease } from '../jobs/claimLease.js';
 import { renderMail } from './renderMail.js';

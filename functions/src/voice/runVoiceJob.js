@@ -1,7 +1,7 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import { MINUTE_MS } from '../../domain/durations.js';
 import { MAX_DURATION_S } from '../../domain/voice/collections.js';
 import { claimLease } from '../jobs/claimLease.js';

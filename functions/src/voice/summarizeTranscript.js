@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions';
+import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 import { deriveId } from '../../domain/deriveId.js';
 import { MINUTE_MS } from '../../domain/durations.js';
