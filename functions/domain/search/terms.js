@@ -3,7 +3,7 @@ import { foldText } from './foldText.js';
 
 const QUOTE_PATTERN = /["“”„«»]/;
 // A trailing + or # belongs to the word, as in C++ and C#.
-const WORD_PATTERN = /[a-z0-9\u0080-\uffff]+(?:[+#]+(?![a-z0-9]))?/g;
+const WORD_PATTERN = /[a-z0-9\u0080-\uffff]+(?:[+#]+(?![a-z0-9\u0080-\uffff]))?/g;
 
 /** In folded text, every character outside ASCII is a letter or a digit. */
 export const isWordCode = (code) =>

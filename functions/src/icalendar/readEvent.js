@@ -9,6 +9,9 @@ import { parseRecurrenceRule } from './parseRecurrenceRule.js';
 import { floorToDay, parseDateTime, parseDuration } from './values.js';
 import { UTC_ZONE } from './zones.js';
 
+const MIN_EPOCH_MS = Date.parse('0000-01-01T00:00:00Z');
+const MAX_EPOCH_MS = Date.parse('9999-12-31T23:59:59Z');
+
 export const getEpochMs = ({ wallMs, zone }) => zone.toEpochMs(wallMs);
 
 /** Gives a floating `value` the zone `zone`. */
@@ -69,8 +72,11 @@ export function computeInterval(start, { nominalMs, exactMs }) {
   return { allDay: start.isDate, startMs: Math.min(...bounds), endMs: Math.max(...bounds) };
 }
 
-export const formatDateValue = (epochMs, isDate) =>
-  isDate ? toInstant(epochMs).split('T')[0] : toInstant(epochMs);
+/** Stored dates compare as strings, which requires a year of four digits. */
+export function formatDateValue(epochMs, isDate) {
+  const instant = toInstant(Math.min(Math.max(epochMs, MIN_EPOCH_MS), MAX_EPOCH_MS));
+  return isDate ? instant.split('T')[0] : instant;
+}
 
 export const formatInterval = ({ allDay, startMs, endMs }) => ({
   allDay,
