@@ -4,7 +4,12 @@ import mammoth from 'mammoth';
 import { DocumentError } from '../DocumentError.js';
 import { DOCX_STYLE_NAMES } from '../docxStyleNames.js';
 import { convertHtmlToMarkdown } from './convertHtmlToMarkdown.js';
-import { assertScriptLength, createLimitError, MAX_DOCX_EXPANDED_BYTES } from './importLimits.js';
+import {
+  assertScriptLength,
+  createLimitError,
+  MAX_DOCX_ELEMENT_COUNT,
+  MAX_DOCX_EXPANDED_BYTES,
+} from './importLimits.js';
 
 const HEADING_STYLE_PREFIXES = ['Título', 'Titulo', 'Encabezado', 'Titre', 'Titolo', 'Überschrift'];
 const QUOTE_STYLE_NAMES = [
@@ -42,6 +47,7 @@ async function extractXmlParts(buffer) {
   }
   const xmlArchive = new JSZip();
   let byteCount = 0;
+  let elementCount = 0;
   for (const part of archive.file(/\.(xml|rels)$/i)) {
     const chunks = [];
     for await (const chunk of new Readable().wrap(part.nodeStream())) {
@@ -51,7 +57,12 @@ async function extractXmlParts(buffer) {
       }
       chunks.push(chunk);
     }
-    xmlArchive.file(part.name, Buffer.concat(chunks));
+    const xml = Buffer.concat(chunks);
+    elementCount += xml.toString('latin1').match(/<(?!\/)/g)?.length ?? 0;
+    if (elementCount > MAX_DOCX_ELEMENT_COUNT) {
+      throw createLimitError(MAX_DOCX_ELEMENT_COUNT, 'XML elements');
+    }
+    xmlArchive.file(part.name, xml);
   }
   return xmlArchive;
 }
