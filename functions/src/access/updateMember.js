@@ -1,6 +1,6 @@
 import { createCallableError } from '../callables/createCallableError.js';
+import { enqueueAccountJob } from '../dataRights/enqueueAccountJob.js';
 import { enqueueMail } from '../mail/enqueueMail.js';
-import { waiveSignatures } from '../meetings/memberRemoval.js';
 import { isLastAdmin } from '../members/directory.js';
 import { getMember } from '../members/getMember.js';
 import { updateProfile } from '../members/profileWrites.js';
@@ -21,7 +21,8 @@ export async function updateMember(context, { data: { uid, changes }, member: ad
     updateProfile(context, transaction, member, changes);
     if (member.status === 'revoked' && status === 'active')
       enqueueMail(context, transaction, { template: 'accessRestored', to: member.email });
+    if (changes.status === 'revoked')
+      enqueueAccountJob(context, transaction, { kind: 'completeRevocation', uid });
   });
-  if (changes.status === 'revoked') await waiveSignatures(context, uid);
   return {};
 }

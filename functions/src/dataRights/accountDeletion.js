@@ -3,13 +3,13 @@ import { COLLECTION_REGISTRY } from '../../domain/collectionRegistry.js';
 import { HOUR_MS } from '../../domain/durations.js';
 import { getMemberPrefix } from '../../domain/voice/audioKey.js';
 import { createCallableError } from '../callables/createCallableError.js';
+import { iteratePages } from '../jobs/iteratePages.js';
 import { enqueueMail } from '../mail/enqueueMail.js';
 import { removeMemberFromMeetings } from '../meetings/memberRemoval.js';
 import { getDirectory, isLastAdmin } from '../members/directory.js';
 import { getMember } from '../members/getMember.js';
 import { buildUpdate } from '../sync/syncedWrites.js';
 import { enqueueAccountJob } from './enqueueAccountJob.js';
-import { iteratePages } from './iteratePages.js';
 import { listServerCollections } from './serverCollections.js';
 
 /** Outlasts the tokens, upload URLs and running functions that can still write after the first pass. */

@@ -72,6 +72,8 @@ export async function buildExport(context, { uid, recipient, attemptCount }, job
   const dataExport = { status: 'ready', expiresAt: toInstant(expiresAtMs) };
   await commitExportState(context, uid, dataExport, (transaction) => {
     enqueueMail(context, transaction, {
+      // The SDK runs a transaction again if the acknowledgement of its commit is lost.
+      mailId: jobReference.id,
       template: 'exportReady',
       to: recipient,
       parameters: { locale, key, expiresAtMs },

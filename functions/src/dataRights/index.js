@@ -42,7 +42,9 @@ export const dataRightsFeature = {
         const dueJobs = context.db
           .collection('accountJobs')
           .where('runAt', '<=', context.clock.now());
-        return forEachDocument(dueJobs, (snapshot) => runAccountJob(context, snapshot.ref));
+        return forEachDocument(dueJobs, ({ ref }) => runAccountJob(context, ref), {
+          concurrency: 1,
+        });
       },
     },
   },

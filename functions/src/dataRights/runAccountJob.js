@@ -1,6 +1,7 @@
 import { logger } from 'firebase-functions/logger';
 import { MINUTE_MS } from '../../domain/durations.js';
-import { claimLease } from '../jobs/claimLease.js';
+import { completeRevocation } from '../access/completeRevocation.js';
+import { claimLease, releaseLease } from '../jobs/claimLease.js';
 import { eraseAccount, finishErasure } from './accountDeletion.js';
 import { buildExport, removeExport } from './accountExport.js';
 
@@ -11,7 +12,13 @@ const LEASE_MS = JOB_TIMEOUT_S * 1000 + MINUTE_MS;
 const RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 /** Each takes `(context, job, jobReference)`, and ends by deleting the job or changing its kind. */
-const HANDLERS_BY_KIND = { buildExport, removeExport, eraseAccount, finishErasure };
+const HANDLERS_BY_KIND = {
+  buildExport,
+  removeExport,
+  eraseAccount,
+  finishErasure,
+  completeRevocation,
+};
 
 /** Runs the job at `reference` if it is due. A failure schedules the next attempt. */
 export async function runAccountJob(context, reference) {
@@ -22,6 +29,6 @@ export async function runAccountJob(context, reference) {
   } catch (error) {
     const { kind, attemptCount } = job;
     logger.error('Account job failed', { kind, attemptCount, code: error.code ?? error.name });
-    await reference.update({ runAt: context.clock.now() + RETRY_DELAY_MS });
+    await releaseLease(context, reference, job, RETRY_DELAY_MS);
   }
 }

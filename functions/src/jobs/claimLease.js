@@ -12,3 +12,14 @@ export function claimLease({ db, clock }, reference, leaseMs) {
     return { ...item, ...lease };
   });
 }
+
+/**
+ * Makes `item`, a result of `claimLease`, due after `delayMs`. It changes nothing if the item has
+ * been written since, as when the worker's last commit applied and only its acknowledgement failed.
+ */
+export function releaseLease({ db, clock }, reference, item, delayMs) {
+  return db.runTransaction(async (transaction) => {
+    if ((await transaction.get(reference)).get('runAt') === item.runAt)
+      transaction.update(reference, { runAt: clock.now() + delayMs });
+  });
+}

@@ -1,25 +1,23 @@
 import { logger } from 'firebase-functions/logger';
-
-const PAGE_SIZE = 100;
+import { forEachConcurrently } from './forEachConcurrently.js';
+import { iteratePages } from './iteratePages.js';
 
 /**
- * Calls `processDocument(snapshot)` for each result of `query`, page by page.
+ * Calls `processDocument(snapshot)` for each result of `query`, page by page; see `forEachConcurrently`.
  * A failure is logged without its message, which can hold content, and does not stop the rest.
  */
-export async function forEachDocument(query, processDocument) {
-  let pageQuery = query.limit(PAGE_SIZE);
-  while (pageQuery) {
-    const { docs } = await pageQuery.get();
-    for (const snapshot of docs) {
-      try {
-        await processDocument(snapshot);
-      } catch (error) {
-        logger.error('Document processing failed', {
-          path: snapshot.ref.path,
-          code: error.code ?? error.name,
-        });
-      }
+export async function forEachDocument(query, processDocument, { concurrency } = {}) {
+  async function processOrLog(snapshot) {
+    try {
+      await processDocument(snapshot);
+    } catch (error) {
+      logger.error('Document processing failed', {
+        path: snapshot.ref.path,
+        code: error.code ?? error.name,
+      });
     }
-    pageQuery = docs.length === PAGE_SIZE ? pageQuery.startAfter(docs.at(-1)) : null;
   }
+
+  for await (const snapshots of iteratePages(query))
+    await forEachConcurrently(snapshots, processOrLog, concurrency);
 }

@@ -1,6 +1,6 @@
 import { logger } from 'firebase-functions/logger';
 import { HOUR_MS, MINUTE_MS } from '../../domain/durations.js';
-import { claimLease } from '../jobs/claimLease.js';
+import { claimLease, releaseLease } from '../jobs/claimLease.js';
 import { renderMail } from './renderMail.js';
 
 const LEASE_MS = 2 * MINUTE_MS;
@@ -19,7 +19,7 @@ export async function deliverMail(context, reference) {
   } catch (error) {
     logger.warn('Mail delivery failed', { mailId: reference.id, code: error.code ?? error.name });
     const delayMs = Math.min(2 ** (mail.attemptCount - 1) * MINUTE_MS, HOUR_MS);
-    await reference.update({ runAt: clock.now() + delayMs });
+    await releaseLease(context, reference, mail, delayMs);
     return;
   }
   // Only the ID stays until `expiresAt`, as the record that prevents a second copy.

@@ -16,7 +16,8 @@ export const mailFeature = {
         const dueMail = context.db
           .collection('mailQueue')
           .where('runAt', '<=', context.clock.now());
-        return forEachDocument(dueMail, (snapshot) => deliverMail(context, snapshot.ref));
+        // SMTP servers limit the concurrent connections of an account.
+        return forEachDocument(dueMail, ({ ref }) => deliverMail(context, ref), { concurrency: 1 });
       },
     },
   },

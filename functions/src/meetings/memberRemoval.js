@@ -6,6 +6,7 @@ import {
   getClosedStatus,
   getDisplayStatus,
 } from '../../domain/meetings/status.js';
+import { forEachConcurrently } from '../jobs/forEachConcurrently.js';
 import { writeTombstone } from '../sync/syncedWrites.js';
 import { enqueueCancellation } from './attendance.js';
 import {
@@ -20,12 +21,13 @@ import {
 const DELETED_PERSON = { name: null, email: null, isDeleted: true };
 
 async function changeMeetings({ db }, query, change) {
-  for (const { ref } of (await query.select().get()).docs) {
-    await db.runTransaction(async (transaction) => {
+  const { docs } = await query.select().get();
+  await forEachConcurrently(docs, ({ ref }) =>
+    db.runTransaction(async (transaction) => {
       const meeting = toMeeting(await transaction.get(ref));
       if (meeting) change(transaction, meeting);
-    });
-  }
+    }),
+  );
 }
 
 const queryMeetings = ({ db }, uid) =>

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../domain/durations.js';
+import { forEachConcurrently } from '../jobs/forEachConcurrently.js';
 import { forEachDocument } from '../jobs/forEachDocument.js';
 
 /** Writes can commit out of `syncedAt` order, so consecutive scans overlap. */
@@ -44,8 +45,8 @@ export async function markChangedMembers(context) {
   const scannedAt = context.clock.now();
   const cursor = await context.db.doc('jobCursors/reminders').get();
   const previousScan = cursor.data() ?? { since: new Date(0), scannedAt };
-  for (const uid of await listChangedMemberIds(context, previousScan.since))
-    await advanceJob(context, uid, previousScan.scannedAt);
+  const memberIds = await listChangedMemberIds(context, previousScan.since);
+  await forEachConcurrently(memberIds, (uid) => advanceJob(context, uid, previousScan.scannedAt));
   await cursor.ref.set({
     since: new Date(cursor.readTime.toMillis() - SCAN_OVERLAP_MS),
     scannedAt,

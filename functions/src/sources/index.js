@@ -8,6 +8,8 @@ import {
 import { forEachDocument } from '../jobs/forEachDocument.js';
 
 const RUNTIME_OPTIONS = { memory: '1GiB', timeoutSeconds: 540 };
+/** A server that never answers must not delay the other sources. Each sync holds a whole feed. */
+const SYNC_CONCURRENCY = 4;
 
 /** Handlers load on their first call, so that other functions do not load undici and tsdav. */
 const defineCallable = (schema, maxCountPerHour, loadHandler) => ({
@@ -23,8 +25,10 @@ async function syncDueSources(context) {
   const dueJobs = context.db
     .collectionGroup('calendarSyncJobs')
     .where('runAt', '<=', context.clock.now());
-  await forEachDocument(dueJobs, ({ ref }) =>
-    syncSource(context, { uid: ref.parent.parent.id, sourceId: ref.id }),
+  await forEachDocument(
+    dueJobs,
+    ({ ref }) => syncSource(context, { uid: ref.parent.parent.id, sourceId: ref.id }),
+    { concurrency: SYNC_CONCURRENCY },
   );
 }
 

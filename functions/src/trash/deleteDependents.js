@@ -1,7 +1,8 @@
 import { COLLECTION_REGISTRY, getCollectionPath } from '../../domain/collectionRegistry.js';
 import { deleteSyncedDocument, getDocumentReference } from '../sync/syncedWrites.js';
 
-const PAGE_SIZE = 200;
+/** A deleted document counts towards the 10 MiB of a transaction, and a long note has about 400 KB. */
+const PAGE_SIZE = 20;
 
 /** Returns `{ collection, field }` for each kind of document that points at one in `parentCollection`. */
 function listDependentKinds(parentCollection) {

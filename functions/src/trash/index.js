@@ -6,6 +6,7 @@ export const trashFeature = {
     deleteDependents: {
       event: 'written',
       document: 'users/{uid}/tombstones/{tombstoneId}',
+      options: { timeoutSeconds: 540 },
       async handle(context, { params, data }) {
         if (!data.after.exists) return;
         const { collection, documentId } = data.after.data();

@@ -1,3 +1,4 @@
+import { forEachConcurrently } from '../jobs/forEachConcurrently.js';
 import { VOICE_CALLABLES } from './callables.js';
 import { removeOrphanedAudio } from './references.js';
 
@@ -24,11 +25,11 @@ async function resumeVoiceJobs(context) {
     .select()
     .limit(MAX_RESUMED_JOB_COUNT)
     .get();
-  const results = await Promise.allSettled(
-    docs.map(({ ref }) => runJob(context, { uid: ref.parent.parent.id, voiceNoteId: ref.id })),
+  await forEachConcurrently(
+    docs,
+    ({ ref }) => runJob(context, { uid: ref.parent.parent.id, voiceNoteId: ref.id }),
+    MAX_RESUMED_JOB_COUNT,
   );
-  const failure = results.find(({ status }) => status === 'rejected');
-  if (failure) throw failure.reason;
 }
 
 export const voiceFeature = {

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { listSections } from '../../../domain/assistant/listSections.js';
 import { COLLECTION_REGISTRY } from '../../../domain/collectionRegistry.js';
 import { SEARCHABLE_KINDS } from '../../../domain/search/searchableKinds.js';
+import { forEachConcurrently } from '../../jobs/forEachConcurrently.js';
 import { getMember } from '../../members/getMember.js';
 import { queryReadable, toDocument } from '../items.js';
 
@@ -10,7 +11,7 @@ const INDEXED_COLLECTIONS = Object.keys(SEARCHABLE_KINDS);
 async function indexItems(context, member, items) {
   if (items.length === 0) return;
   const { indexItem } = await import('./indexItem.js');
-  for (const item of items) await indexItem(context, member, item);
+  await forEachConcurrently(items, (item) => indexItem(context, member, item));
 }
 
 /** Returns what decides the chunks of a document, or null if it has none. */
@@ -66,10 +67,10 @@ export async function handleMeetingWrite(context, { params, data }) {
     (snapshot) => snapshot.data()?.attendeeIds ?? [],
   );
   const hasChanged = hasIndexedChange('meetings', data);
-  for (const uid of new Set([...formerIds, ...currentIds])) {
-    if (!hasChanged && formerIds.includes(uid) === currentIds.includes(uid)) continue;
+  await forEachConcurrently(new Set([...formerIds, ...currentIds]), async (uid) => {
+    if (!hasChanged && formerIds.includes(uid) === currentIds.includes(uid)) return;
     const member = await getMember(context, uid);
-    if (!member || member.status === 'deleted') continue;
+    if (!member || member.status === 'deleted') return;
     await indexItems(context, member, [{ collection: 'meetings', id: params.meetingId }]);
-  }
+  });
 }

@@ -1,6 +1,6 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { COLLECTION_REGISTRY, getCollectionPath } from '../../../domain/collectionRegistry.js';
-import { iteratePages } from '../iteratePages.js';
+import { iteratePages } from '../../jobs/iteratePages.js';
 
 /** The organizer's own planning, which the app shows to no attendee. */
 const ORGANIZER_FIELDS = ['invitees', 'sourceEventKey', 'taskIdByActionItemId'];
