@@ -5,7 +5,8 @@ import { Linking } from 'react-native';
 import { createRecorder } from './createRecorder';
 import { microphoneDriver } from './microphoneDriver';
 
-const PLAYER_UPDATE_INTERVAL_MS = 250;
+/** On iOS, `pause` otherwise deactivates the audio session, which halts a recording in progress. */
+const PLAYER_OPTIONS = { updateInterval: 250, keepAudioSessionActive: true };
 
 const getFile = (fileName) => new File(Paths.document, fileName);
 
@@ -31,7 +32,7 @@ const audioFiles = {
 /** `onStatus` receives `{ isLoaded, isPlaying, hasEnded, hasError, positionS }`. */
 async function openPlayer(uri, onStatus) {
   await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' });
-  const player = createAudioPlayer({ uri }, { updateInterval: PLAYER_UPDATE_INTERVAL_MS });
+  const player = createAudioPlayer({ uri }, PLAYER_OPTIONS);
   const subscription = player.addListener('playbackStatusUpdate', (status) =>
     onStatus({
       isLoaded: status.isLoaded,
