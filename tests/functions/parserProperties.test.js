@@ -1,18 +1,18 @@
 /** Properties of the parsers of files from other programs. */
 import fc from 'fast-check';
-import { createPdf } from '../../tests/support/documents/createPdf.js';
-import { parseParagraphs } from '../domain/assistant/parseParagraphs.js';
-import { importedInvitationSchema } from '../domain/meetings/schemas.js';
-import { expandCalendarFeed } from './calendar/expandCalendarFeed.js';
-import { parseDateTime } from './icalendar/values.js';
-import { normalizeInvitation } from './meetings/normalizeInvitation.js';
-import { parseInvitation } from './meetings/parseInvitation.js';
-import { convertDocumentToMarkdown } from './scripts/convertDocumentToMarkdown.js';
-import { convertHtmlToMarkdown } from './scripts/importers/convertHtmlToMarkdown.js';
-import { collapseWhitespace } from './scripts/importers/formatMarkdown.js';
+import { parseParagraphs } from '../../functions/domain/assistant/parseParagraphs.js';
+import { importedInvitationSchema } from '../../functions/domain/meetings/schemas.js';
+import { expandCalendarFeed } from '../../functions/src/calendar/expandCalendarFeed.js';
+import { parseDateTime } from '../../functions/src/icalendar/values.js';
+import { normalizeInvitation } from '../../functions/src/meetings/normalizeInvitation.js';
+import { parseInvitation } from '../../functions/src/meetings/parseInvitation.js';
+import { convertDocumentToMarkdown } from '../../functions/src/scripts/convertDocumentToMarkdown.js';
+import { convertHtmlToMarkdown } from '../../functions/src/scripts/importers/convertHtmlToMarkdown.js';
+import { collapseWhitespace } from '../../functions/src/scripts/importers/formatMarkdown.js';
+import { createPdf } from '../support/documents/createPdf.js';
 
 jest.mock('unpdf', () =>
-  require('../../tests/support/documents/requireNatively.js').requireNatively('unpdf'),
+  require('../support/documents/requireNatively.js').requireNatively('unpdf'),
 );
 
 const SETTINGS = { seed: 1, numRuns: 300 };
