@@ -2,7 +2,7 @@ import { ACTORS, setUpRules } from '../support/rules.js';
 
 const rules = setUpRules();
 
-describe.each(['codes', 'rateLimits', 'mailQueue', 'users/owner/unknown'])(
+describe.each(['codes', 'rateLimits', 'mailQueue', 'meetingMailSnapshots', 'users/owner/unknown'])(
   '%s',
   (collectionPath) => {
     test.each(ACTORS)('%s has no access', async (actor) => {

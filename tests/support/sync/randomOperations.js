@@ -1,6 +1,7 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import fc from 'fast-check';
 import { HOUR_MS } from '../../../functions/domain/durations';
+import { listTypedTexts } from '../../../functions/domain/sync/listTypedTexts';
 import {
   applyEdits,
   buildDeleteEdit,
@@ -9,6 +10,7 @@ import {
 } from '../../../src/store/documents/edits';
 import { EMPTY_SHARDED_MAP, listEntries } from '../../../src/store/documents/shardedMap';
 import { createNote, renameNote } from '../../../src/store/notes/noteThunks';
+import { selectRefusedEntries } from '../../../src/store/sync/syncSlice';
 
 const MAX_NOTE_COUNT = 6;
 const NETWORK_PAUSE_MS = 100;
@@ -43,12 +45,18 @@ function deleteNote({ app, note, expectedTokens }) {
   app.dispatch(applyEdits([buildDeleteEdit('notes', note.id)]));
 }
 
-/** The toast tells the member to keep the app open until it has synced. */
+/**
+ * The toast tells the member to keep the app open until it has synced. Text that neither storage
+ * nor the server accepts is only on screen, to be copied.
+ */
 async function typeWithFullStorage(step) {
   step.app.device.storage.maxTotalLength = 0;
   typeLine(step, 0);
   await step.app.synchronize();
   step.app.device.storage.maxTotalLength = Infinity;
+  const lastRefusedWrites = selectRefusedEntries(step.app.getState()).at(-1)?.writes ?? [];
+  if (listTypedTexts(lastRefusedWrites).join().includes(step.token))
+    step.expectedTokens.delete(step.token);
 }
 
 async function killWithUnreadableKey({ app, choice, restartApp }) {
