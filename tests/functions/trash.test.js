@@ -49,6 +49,18 @@ describe('deleteDependents', () => {
     expect(await listIds('conflictCopies')).toEqual([]);
   });
 
+  test('deletes more dependents than one transaction holds', async () => {
+    await Promise.all(
+      Array.from({ length: 45 }, (_, index) =>
+        workspace.addDocument('comments', `comment-${index}`, { taskId: 'task', body: 'Sent' }),
+      ),
+    );
+
+    await runTrigger();
+
+    expect(await listIds('comments')).toEqual(['unrelated']);
+  });
+
   test('deletes nothing when the task exists again', async () => {
     await workspace.addTask('task');
 
