@@ -1,3 +1,4 @@
+import { logger } from 'firebase-functions/logger';
 import { JOBS, TRIGGERS } from '../../functions/src/features.js';
 import { setUpHttpServers } from '../support/calendar/setUpHttpServers.js';
 import {
@@ -9,8 +10,6 @@ import { prepareScenario } from '../support/faults/prepareScenario.js';
 import { SCENARIOS } from '../support/faults/scenarios.js';
 import { setUpServer } from '../support/server.js';
 
-// Each injected fault would be logged.
-jest.mock('firebase-functions/logger');
 jest.mock('archiver', () =>
   require('../support/documents/requireNatively.js').requireNatively('archiver'),
 );
@@ -18,6 +17,9 @@ jest.mock('archiver', () =>
 jest.mock('../../functions/src/operator/serviceChecks.js', () => ({
   runServiceChecks: async () => [{ name: 'SMTP', hasPassed: true, detail: null }],
 }));
+
+// Each injected fault would be logged.
+for (const level of ['warn', 'error']) jest.spyOn(logger, level).mockImplementation(() => {});
 
 const server = setUpServer();
 const startServer = setUpHttpServers();

@@ -6,8 +6,8 @@ const MAX_HEAP_MEGABYTES = 512;
 const TIMEOUT_MS = 30_000;
 
 const buildProgram = (index) => `
-  import { getRefusalReason, OVERSIZED_INPUTS } from './tests/support/oversizedInputs.js';
-  console.log(await getRefusalReason(OVERSIZED_INPUTS[${index}]));
+  import { OVERSIZED_INPUTS } from './tests/support/oversizedInputs.js';
+  console.log(await OVERSIZED_INPUTS[${index}].getRefusalReason());
   process.exit();
 `;
 

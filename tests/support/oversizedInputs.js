@@ -133,17 +133,8 @@ const INPUTS_BY_CALLABLE = {
   },
 };
 
-export const OVERSIZED_INPUTS = Object.entries(INPUTS_BY_CALLABLE).flatMap(([name, inputs]) =>
-  Object.entries(inputs).map(([description, [reason, createData]]) => ({
-    name,
-    description,
-    reason,
-    createData,
-  })),
-);
-
-/** Passes an entry of `OVERSIZED_INPUTS` to its callable, and resolves to the reason of the refusal. */
-export async function getRefusalReason({ name, createData }) {
+/** Passes the result of `createData` to the callable `name`, and resolves to the reason of the refusal. */
+async function getRefusalReason(name, createData) {
   const { schema, handle } = CALLABLES[name];
   const { success, data } = schema.safeParse(await createData());
   if (!success) return 'invalid_input';
@@ -152,3 +143,12 @@ export async function getRefusalReason({ name, createData }) {
     (error) => error.details?.reason ?? error.message,
   );
 }
+
+export const OVERSIZED_INPUTS = Object.entries(INPUTS_BY_CALLABLE).flatMap(([name, inputs]) =>
+  Object.entries(inputs).map(([description, [reason, createData]]) => ({
+    name,
+    description,
+    reason,
+    getRefusalReason: () => getRefusalReason(name, createData),
+  })),
+);
