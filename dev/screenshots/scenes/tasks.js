@@ -107,6 +107,20 @@ export const SCENES = {
       await capture('trash-confirmation');
     },
   },
+  checklist: {
+    async run({ page, localize, capture, pressText }) {
+      await pressText(localize('Approve Q1 budget', 'Aprobar el presupuesto'));
+      const handle = page.getByTestId('drag-handle').first();
+      await handle.hover();
+      const { x, y } = await handle.boundingBox();
+      await page.mouse.down();
+      await page.waitForTimeout(LONG_PRESS_MS);
+      await page.mouse.move(x + 20, y + 120, { steps: 8 });
+      await capture('drag');
+      await page.mouse.up();
+      await capture('dropped');
+    },
+  },
   due: {
     async run({
       t,

@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 import { useDispatch, useSelector } from 'react-redux';
 import { checklistTextSchema } from '../../../../functions/domain/tasks/collections';
 import { Banner } from '../../../components/Banner';
@@ -16,6 +15,7 @@ import { addChecklistItem, moveChecklistItem } from '../../../store/tasks/checkl
 import { selectChecklist } from '../../../store/tasks/selectors';
 import { ChecklistItemMenu } from './ChecklistItemMenu';
 import { ChecklistRow } from './ChecklistRow';
+import { SortableRows } from './SortableRows';
 import { useComposer } from './useComposer';
 
 function NewItemRow({ taskId }) {
@@ -52,14 +52,13 @@ export function Checklist({ taskId }) {
   const items = useSelector((state) => selectChecklist(state, taskId));
   const [menuItem, setMenuItem] = useState(null);
   const doneCount = items.filter((item) => item.done).length;
-  const renderItem = useCallback(
-    ({ item }) => <ChecklistRow item={item} onMenu={setMenuItem} />,
-    [],
+  const handleMove = useCallback(
+    (itemId, toIndex) => dispatch(moveChecklistItem({ id: itemId, taskId }, toIndex)),
+    [dispatch, taskId],
   );
-
-  function handleDragEnd({ data, fromIndex, toIndex }) {
-    if (fromIndex !== toIndex) dispatch(moveChecklistItem(data[toIndex], toIndex));
-  }
+  const renderRow = (item, gesture) => (
+    <ChecklistRow item={item} dragGesture={gesture} onMenu={setMenuItem} />
+  );
 
   return (
     <>
@@ -71,16 +70,7 @@ export function Checklist({ taskId }) {
         ) : null}
       </SectionHeader>
       <Card>
-        {items.length > 0 ? (
-          <Sortable.Grid
-            data={items}
-            renderItem={renderItem}
-            customHandle
-            overDrag="none"
-            activeItemScale={1}
-            onDragEnd={handleDragEnd}
-          />
-        ) : null}
+        <SortableRows items={items} renderRow={renderRow} onMove={handleMove} />
         <NewItemRow taskId={taskId} />
       </Card>
       {menuItem ? (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
-import Sortable from 'react-native-sortables';
 import { useDispatch } from 'react-redux';
 import { Divider } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -10,7 +10,7 @@ import { MIN_TOUCH_SIZE } from '../../../constants/layout';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { updateDocument } from '../../../store/documents/edits';
 
-export function ChecklistRow({ item, onMenu }) {
+export function ChecklistRow({ item, dragGesture, onMenu }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { colors } = useTheme();
@@ -25,11 +25,11 @@ export function ChecklistRow({ item, onMenu }) {
     />
   );
   const dragHandle = (
-    <Sortable.Handle>
-      <View style={styles.handle}>
+    <GestureDetector gesture={dragGesture}>
+      <View testID="drag-handle" collapsable={false} style={styles.handle}>
         <Icon name="drag-horizontal-variant" />
       </View>
-    </Sortable.Handle>
+    </GestureDetector>
   );
   return (
     <View style={{ backgroundColor: colors.surface }}>
