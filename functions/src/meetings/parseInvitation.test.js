@@ -128,6 +128,17 @@ describe('.eml', () => {
     });
   });
 
+  test.each(['\n', '\r'])(
+    'a message with the line ending %j keeps its invitation',
+    async (lineEnding) => {
+      const email = buildEmail('Invitation', buildPart('text/calendar', INVITATION));
+
+      expect(await parseFile('invite.eml', email.replaceAll('\r\n', lineEnding))).toEqual(
+        await parseFile('invite.ics', INVITATION),
+      );
+    },
+  );
+
   test('HTML-only mail becomes a draft with unwrapped text', async () => {
     const paragraph = 'Revisión del año. '.repeat(10).trim();
     const htmlPart = buildPart('text/html; charset=utf-8', `<h1>Agenda</h1><p>${paragraph}</p>`);

@@ -32,10 +32,19 @@ const isMessagePart = ({ contentType, filename = '' }) =>
 
 const isMessage = ({ headers }) => MESSAGE_HEADER_NAMES.some((name) => headers.has(name));
 
+/** mailparser ends a line only at LF, and would read a file with CR line endings as one header. */
+function normalizeLineEndings(buffer) {
+  if (buffer.includes('\n')) return buffer;
+  return Buffer.from(buffer.toString('latin1').replaceAll('\r', '\n'), 'latin1');
+}
+
 /** A byte order mark or an empty line before the first header would hide the headers. */
 function parseMessage(buffer) {
   const [prefix] = /^\s*/.exec(buffer.toString('utf8', 0, 1024));
-  return simpleParser(buffer.subarray(Buffer.byteLength(prefix)), PARSER_OPTIONS);
+  return simpleParser(
+    normalizeLineEndings(buffer.subarray(Buffer.byteLength(prefix))),
+    PARSER_OPTIONS,
+  );
 }
 
 function getBodyText({ headers, text = '', html }) {
