@@ -18,6 +18,11 @@ function isInstant(value) {
   return value is string && value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}T[0-9]{2}:[0-9]{2}:[0-9]{2}[.][0-9]{3}Z');
 }
 
+// Triggers build paths from IDs, and would retry for ever on one that Firestore refuses.
+function isDocumentId(value) {
+  return value is string && value.matches('[^/]+') && !value.matches('(?s)[.]{1,2}|__.*__');
+}
+
 match /users/{uid}/conflictCopies/{documentId} {
   allow read, delete: if isActiveOwner(uid);
   allow create, update: if isActiveOwner(uid) && isValidConflictCopiesWrite();
@@ -26,6 +31,7 @@ match /users/{uid}/conflictCopies/{documentId} {
 match /users/{uid}/tombstones/{tombstoneId} {
   function isValidTombstone(data) {
     return data.keys().hasOnly(['collection', 'documentId', 'syncedAt'])
+      && isDocumentId(data.documentId)
       && tombstoneId == data.collection + '_' + data.documentId
       && data.syncedAt == request.time;
   }

@@ -46,7 +46,10 @@ function buildConditions(value, schema) {
     case 'number':
       return [`${value} is number`, ...buildBounds(value, schema.minimum, schema.maximum)];
     case 'string':
-      return [`${value} is string`, ...buildSizeBounds(value, schema.minLength, schema.maxLength)];
+      return [
+        schema.format === 'document-id' ? `isDocumentId(${value})` : `${value} is string`,
+        ...buildSizeBounds(value, schema.minLength, schema.maxLength),
+      ];
     case 'array':
       return buildListConditions(value, schema);
     case 'object':

@@ -29,10 +29,10 @@ describe('the purge', () => {
 });
 
 describe('deleteDependents', () => {
-  const runTrigger = () =>
+  const runTrigger = (collection = 'tasks') =>
     deleteDependents(workspace.server.context, {
       uid: workspace.member.uid,
-      collection: 'tasks',
+      collection,
       documentId: 'task',
     });
 
@@ -60,6 +60,15 @@ describe('deleteDependents', () => {
 
     expect(await listIds('comments')).toEqual(['unrelated']);
   });
+
+  test.each(['unknown', 'constructor', '__proto__', ''])(
+    'ignores a tombstone of the collection %j',
+    async (collection) => {
+      await runTrigger(collection);
+
+      expect(await listIds('conflictCopies')).toEqual(['copy']);
+    },
+  );
 
   test('deletes nothing when the task exists again', async () => {
     await workspace.addTask('task');

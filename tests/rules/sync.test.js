@@ -39,6 +39,12 @@ describe('tombstones', () => {
     expect(await canOwnerWrite('tombstones/tasks_task', data)).toBe(true);
   });
 
+  test.each(['', '.', '..', '__task__', 7])('the document ID %j is refused', async (documentId) => {
+    expect(await canOwnerWrite(`tombstones/tasks_${documentId}`, { ...data, documentId })).toBe(
+      false,
+    );
+  });
+
   test('a tombstone holds no content', async () => {
     expect(await canOwnerWrite('tombstones/tasks_task', { ...data, title: 'Call' })).toBe(false);
   });

@@ -38,6 +38,8 @@ describe.each([
       { tags: Array(21).fill('legal') },
       { tags: ['x'.repeat(801)] },
       { projectId: null },
+      { projectId: 'inbox/tasks' },
+      { projectId: '__inbox__' },
     ],
   },
   {

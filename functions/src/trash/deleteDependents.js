@@ -1,4 +1,8 @@
-import { COLLECTION_REGISTRY, getCollectionPath } from '../../domain/collectionRegistry.js';
+import {
+  COLLECTION_NAMES,
+  COLLECTION_REGISTRY,
+  getCollectionPath,
+} from '../../domain/collectionRegistry.js';
 import { deleteSyncedDocument, getDocumentReference } from '../sync/syncedWrites.js';
 
 /** A deleted document counts towards the 10 MiB of a transaction, and a long note has about 400 KB. */
@@ -9,7 +13,7 @@ function listDependentKinds(parentCollection) {
   const childKinds = Object.entries(COLLECTION_REGISTRY)
     .filter(([, { parent }]) => parent?.collection === parentCollection)
     .map(([collection, { parent }]) => ({ collection, field: parent.field }));
-  const hasConflictCopies = COLLECTION_REGISTRY[parentCollection]?.textFields.length > 0;
+  const hasConflictCopies = COLLECTION_REGISTRY[parentCollection].textFields.length > 0;
   return hasConflictCopies
     ? [...childKinds, { collection: 'conflictCopies', field: 'documentId' }]
     : childKinds;
@@ -32,6 +36,8 @@ function deletePage(context, deletedKey, { collection, field }) {
 
 /** Deletes what belongs to the deleted document `{ uid, collection, documentId }`. */
 export async function deleteDependents(context, deletedKey) {
+  // A device writes the tombstone, and the rules do not check its collection.
+  if (!COLLECTION_NAMES.includes(deletedKey.collection)) return;
   for (const dependentKind of listDependentKinds(deletedKey.collection)) {
     let deletedCount = PAGE_SIZE;
     while (deletedCount === PAGE_SIZE)
