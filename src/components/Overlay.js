@@ -5,6 +5,7 @@ import { Portal, useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { MOTION_DURATION_MS } from '../constants/layout';
 import { useTranslation } from '../hooks/useTranslation';
+import { useIsOverlayCovered } from './OverlayHost';
 
 const ENTRY_OFFSET = 48;
 
@@ -17,6 +18,7 @@ const ENTRY_OFFSET = 48;
 export function Overlay({ onClose, layoutStyle, panelStyle, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCovered = useIsOverlayCovered();
   const progress = useSharedValue(0);
   const handleBack = useEffectEvent(onClose);
 
@@ -39,6 +41,7 @@ export function Overlay({ onClose, layoutStyle, panelStyle, children }) {
     <Portal>
       <Animated.View
         aria-modal
+        aria-hidden={isCovered}
         onAccessibilityEscape={onClose}
         style={[StyleSheet.absoluteFill, fadeStyle]}
       >

@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { Portal, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
+import { OverlayHost } from '../components/OverlayHost';
 import { useOnboardingRoutes } from '../screens/access/useOnboardingRoutes';
 import { AUTH_ROUTES } from '../screens/auth/routes';
 import { TimeZoneSync } from '../screens/calendar/TimeZoneSync';
@@ -59,10 +60,10 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
       onReady={hideSplashScreen}
     >
-      <Portal.Host>
+      <OverlayHost>
         <RouteStack routes={ROUTES_BY_PHASE[phase] ?? onboardingRoutes} />
         {phase === 'ready' ? <MemberHosts /> : null}
-      </Portal.Host>
+      </OverlayHost>
     </NavigationContainer>
   );
 }
