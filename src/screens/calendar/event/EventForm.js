@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { MAX_TITLE_LENGTH } from '../../../../functions/domain/fields';
 import { Banner } from '../../../components/Banner';
-import { Card } from '../../../components/Card';
-import { FormField } from '../../../components/FormField';
 import { ReminderFields } from '../../../components/ReminderFields';
 import { RepeatSheet } from '../../../components/RepeatSheet';
 import { ChoiceRow, ScheduleFields } from '../../../components/ScheduleFields';
 import { ScrollContent } from '../../../components/Screen';
+import { TitleLocationFields } from '../../../components/TitleLocationFields';
 import { SPACE } from '../../../constants/layout';
 import { useRecurrenceLabel } from '../../../hooks/useRecurrenceLabel';
 import { useTranslation } from '../../../hooks/useTranslation';
@@ -38,7 +36,8 @@ function RepeatField({ control }) {
 }
 
 /** The fields of an `eventFormSchema` form. */
-export function EventForm({ form: { control, setFocus }, isNew, canRepeat }) {
+export function EventForm({ form, isNew, canRepeat }) {
+  const { control } = form;
   const { t } = useTranslation();
   const { field: schedule } = useController({ control, name: 'schedule' });
   const { field: reminders } = useController({ control, name: 'reminders' });
@@ -51,24 +50,12 @@ export function EventForm({ form: { control, setFocus }, isNew, canRepeat }) {
 
   return (
     <ScrollContent>
-      <Card isPadded style={styles.card}>
-        <FormField
-          control={control}
-          name="title"
-          label={t('event.title')}
-          maxLength={MAX_TITLE_LENGTH}
-          autoFocus={isNew}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('location')}
-        />
-        <FormField
-          control={control}
-          name="location"
-          label={t('event.location')}
-          returnKeyType="done"
-        />
-      </Card>
+      <TitleLocationFields
+        form={form}
+        titleLabel={t('event.title')}
+        locationLabel={t('event.location')}
+        autoFocus={isNew}
+      />
       <ScheduleFields schedule={schedule.value} onChange={schedule.onChange}>
         {canRepeat ? <RepeatField control={control} /> : null}
       </ScheduleFields>
@@ -82,6 +69,5 @@ export function EventForm({ form: { control, setFocus }, isNew, canRepeat }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.xs, marginTop: SPACE.xs, marginBottom: SPACE.md },
   error: { margin: SPACE.sm },
 });

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useStore } from 'react-redux';
-import { MAX_TITLE_LENGTH } from '../../../../functions/domain/fields';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { FormField } from '../../../components/FormField';
 import { Header } from '../../../components/Header';
@@ -12,6 +12,7 @@ import { ReminderFields } from '../../../components/ReminderFields';
 import { ScheduleFields } from '../../../components/ScheduleFields';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
+import { TitleLocationFields } from '../../../components/TitleLocationFields';
 import { RADIUS, SPACE } from '../../../constants/layout';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTranslation } from '../../../hooks/useTranslation';
@@ -36,10 +37,8 @@ export function MeetingEditorScreen({ navigation, route }) {
   const store = useStore();
   const isNew = !params.meetingId;
   const [initialValues] = useState(() => selectInitialValues(store.getState(), params));
-  const { control, handleSubmit, setValue, formState } = useSchemaForm(
-    meetingFormSchema,
-    initialValues,
-  );
+  const form = useSchemaForm(meetingFormSchema, initialValues);
+  const { control, handleSubmit, setValue, formState } = form;
   const [schedule, people, reminders, reminderChannels] = useWatch({
     control,
     name: ['schedule', 'people', 'reminders', 'reminderChannels'],
@@ -78,45 +77,46 @@ export function MeetingEditorScreen({ navigation, route }) {
   );
   return (
     <Screen header={header}>
-      <ScrollContent style={styles.content}>
+      <ScrollContent>
         {params.draft ? (
-          <Banner tone="primary" icon="email-outline" message={t('meetings.import.draft')} />
+          <Banner
+            style={styles.banner}
+            tone="primary"
+            icon="email-outline"
+            message={t('meetings.import.draft')}
+          />
         ) : null}
         {params.isTruncated ? (
-          <Banner tone="warning" message={t('meetings.import.truncated')} />
+          <Banner style={styles.banner} tone="warning" message={t('meetings.import.truncated')} />
         ) : null}
         {carriedItemCount > 0 ? (
           <Banner
+            style={styles.banner}
             tone="primary"
             icon="format-list-checks"
             message={t('meetings.carriedItems', { count: carriedItemCount })}
           />
         ) : null}
-        <FormField
-          control={control}
-          name="title"
-          label={t('meetings.title')}
-          maxLength={MAX_TITLE_LENGTH}
+        <TitleLocationFields
+          form={form}
+          titleLabel={t('meetings.title')}
+          locationLabel={t('meetings.location')}
           autoFocus={initialValues.title === ''}
         />
         <ScheduleFields
           schedule={schedule}
           onChange={(value) => changeValues({ schedule: value })}
         />
-        <FormField
-          control={control}
-          name="location"
-          icon="map-marker-outline"
-          label={t('meetings.location')}
-        />
         {isNew ? (
           <>
-            <FormField
-              control={control}
-              name="agendaMd"
-              label={t('meetings.tabs.agenda')}
-              multiline
-            />
+            <Card isPadded style={styles.agendaCard}>
+              <FormField
+                control={control}
+                name="agendaMd"
+                label={t('meetings.tabs.agenda')}
+                multiline
+              />
+            </Card>
             <PeopleField people={people} onChange={(value) => changeValues({ people: value })} />
           </>
         ) : null}
@@ -125,7 +125,7 @@ export function MeetingEditorScreen({ navigation, route }) {
           reminderChannels={reminderChannels}
           onChange={changeValues}
         />
-        <Text variant="bodySmall" color="onSurfaceVariant">
+        <Text variant="bodySmall" color="onSurfaceVariant" style={styles.note}>
           {t('meetings.savingSendsNothing')}
         </Text>
       </ScrollContent>
@@ -135,6 +135,8 @@ export function MeetingEditorScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACE.md },
+  banner: { marginVertical: SPACE.xs },
+  agendaCard: { marginTop: SPACE.md },
+  note: { marginTop: SPACE.md },
   saveButton: { marginRight: SPACE.md, paddingHorizontal: 20, borderRadius: RADIUS.pill },
 });
