@@ -11,8 +11,11 @@ export const useDocument = (collection, documentId) =>
 export const useIsLoading = (collection) =>
   useSelector((state) => selectIsLoading(state, collection));
 
-/** Makes the next launch load these documents of `collection` before any others. For Home's content. */
-export function useStartupDocuments(collection, documentIds) {
+/**
+ * Makes the next launch load these documents of `collection` before any others. For Home's content.
+ * `name` is the storage key of the list: two callers with the same `collection` need different names.
+ */
+export function useStartupDocuments(collection, documentIds, name = collection) {
   const dispatch = useDispatch();
   const isLoading = useIsLoading(collection);
   const joinedIds = documentIds.join();
@@ -23,6 +26,6 @@ export function useStartupDocuments(collection, documentIds) {
       .split(',')
       .filter(Boolean)
       .map((documentId) => ({ collection, documentId }));
-    dispatch(setStartupDocuments(collection, locations));
-  }, [dispatch, collection, joinedIds, isLoading]);
+    dispatch(setStartupDocuments(name, locations));
+  }, [dispatch, name, collection, joinedIds, isLoading]);
 }

@@ -57,6 +57,7 @@ export const calendarMessages = {
       inHours: 'Next · in %{count} h',
       tomorrow: 'Next · tomorrow',
       agenda: 'Agenda',
+      record: 'Record',
     },
     holidays: {
       title: 'Public holidays',
@@ -141,7 +142,8 @@ export const calendarMessages = {
       inMinutes: 'Siguiente · en %{count} min',
       inHours: 'Siguiente · en %{count} h',
       tomorrow: 'Siguiente · mañana',
-      agenda: 'Orden del día',
+      agenda: 'Agenda',
+      record: 'Grabar',
     },
     holidays: {
       title: 'Días festivos',

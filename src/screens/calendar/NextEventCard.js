@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { MINUTE_MS } from '../../../functions/domain/durations';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/layout';
+import { useStartupDocuments } from '../../hooks/useDocuments';
 import { useTranslation } from '../../hooks/useTranslation';
 import { selectNextItem } from '../../store/calendar/homeSelectors';
 import { selectNow } from '../../store/device/deviceSlice';
@@ -40,24 +40,33 @@ function Detail({ icon, label }) {
   );
 }
 
+function ActionPill({ icon, label, ...props }) {
+  return (
+    <Touchable {...props} style={styles.pill}>
+      <Detail icon={icon} label={label} />
+    </Touchable>
+  );
+}
+
+function RecordPill({ label, ...props }) {
+  const { t } = useTranslation();
+  return <ActionPill {...props} label={t('nextEvent.record')} accessibilityLabel={label} />;
+}
+
 function MeetingActions({ meeting }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const attendeeCount = countAttendees(meeting);
   return (
     <View style={[styles.row, styles.actions]}>
-      <Touchable
+      <ActionPill
+        icon="format-list-bulleted"
+        label={t('nextEvent.agenda')}
         onPress={() =>
           navigation.navigate('MeetingDetail', { meetingId: meeting.id, tab: 'agenda' })
         }
-        style={styles.agendaButton}
-      >
-        <Detail icon="format-list-bulleted" label={t('nextEvent.agenda')} />
-      </Touchable>
-      <View style={[styles.recordButton, { backgroundColor: colors.primaryContainer }]}>
-        <RecordMeetingButton meeting={meeting} />
-      </View>
+      />
+      <RecordMeetingButton meeting={meeting} ButtonComponent={RecordPill} />
       {attendeeCount > 0 ? (
         <View
           accessible
@@ -106,6 +115,8 @@ function NextItem({ item }) {
 
 export function NextEventCard() {
   const item = useSelector(selectNextItem);
+  const meetingIds = item?.collection === 'meetings' ? [item.document.id] : [];
+  useStartupDocuments('meetings', meetingIds, 'nextMeeting');
   return item ? <NextItem item={item} /> : null;
 }
 
@@ -122,9 +133,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.lg,
   },
-  recordButton: { borderRadius: RADIUS.tile },
   attendees: { marginLeft: 'auto' },
-  agendaButton: {
+  pill: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACE.md,

@@ -8,7 +8,7 @@ import { selectIsCapturing } from '../../../store/voice/selectors';
 import { useStartRecording } from '../useStartRecording';
 
 /** Records `meeting` after a reminder to ask for consent. Hidden while any recording runs. */
-export function RecordMeetingButton({ meeting }) {
+export function RecordMeetingButton({ meeting, ButtonComponent = IconButton }) {
   const { t } = useTranslation();
   const startRecording = useStartRecording();
   const isCapturing = useSelector(selectIsCapturing);
@@ -22,7 +22,7 @@ export function RecordMeetingButton({ meeting }) {
 
   return (
     <>
-      <IconButton
+      <ButtonComponent
         icon="microphone-outline"
         label={t('voice.meeting.record')}
         onPress={() => setIsConfirming(true)}
