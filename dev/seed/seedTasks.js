@@ -121,6 +121,8 @@ const PROJECTS = [
   },
 ];
 
+const SPANISH_TAGS = { legal: 'legal', finance: 'finanzas', ops: 'logística' };
+
 function seedTask({ addDocument, localize, today, timeZone }, task) {
   const { title, description = ['', ''], due, checklist = [], comments = [], ...fields } = task;
   const taskId = addDocument('tasks', {
@@ -128,6 +130,7 @@ function seedTask({ addDocument, localize, today, timeZone }, task) {
     ...fields,
     recurrenceStartDate: fields.recurrenceRule ? addDays(today, due[0]) : null,
     title: localize(...title),
+    tags: (fields.tags ?? []).map((tag) => localize(tag, SPANISH_TAGS[tag])),
     description: localize(...description),
     dueAt: due
       ? fromLocalDateTime({ date: addDays(today, due[0]), time: due[1] ?? null }, timeZone)

@@ -70,9 +70,9 @@ export const authMessages = {
       confirmMessage: 'Hemos enviado un código a %{email}. Caduca en 10 minutos.',
       signOutReasons: {
         expired:
-          'Tu sesión se ha cerrado. Vuelve a entrar: los cambios sin enviar siguen en este teléfono.',
+          'Tu sesión se ha cerrado. Vuelve a entrar: los cambios sin enviar siguen en este móvil.',
         revoked:
-          'Te han retirado el acceso. Los cambios sin enviar se quedan en este teléfono por si lo recuperas.',
+          'Te han retirado el acceso. Los cambios sin enviar se quedan en este móvil por si lo recuperas.',
         deleted: 'Esta cuenta se ha eliminado.',
         invited: 'La primera vez, entra con un código por correo.',
         missing: 'Esta dirección no tiene acceso a Pauta.',

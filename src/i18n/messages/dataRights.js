@@ -76,8 +76,8 @@ export const dataRightsMessages = {
       message:
         'Guardaremos todo tu trabajo y tus grabaciones en un ZIP y enviaremos un enlace a %{email}. Caduca en %{count} días.',
       unsent: {
-        one: 'Hay 1 cambio sin sincronizar en este teléfono, y puede que no se incluya.',
-        other: 'Hay %{count} cambios sin sincronizar en este teléfono, y puede que no se incluyan.',
+        one: 'Hay 1 cambio sin sincronizar en este móvil, y puede que no se incluya.',
+        other: 'Hay %{count} cambios sin sincronizar en este móvil, y puede que no se incluyan.',
       },
       confirm: 'Enviarme el enlace',
       statuses: {
@@ -126,7 +126,7 @@ export const dataRightsMessages = {
         text: 'Las grabaciones y los textos van del servidor de Pauta a un servidor de modelos alojado por quien gestiona Pauta para ti.',
       },
       device: {
-        title: 'En este teléfono',
+        title: 'En este móvil',
         text: 'Una copia te permite trabajar sin conexión. Se borra al cerrar sesión.',
       },
       retention: {

@@ -62,7 +62,7 @@ export const syncMessages = {
       refusedToast: 'Un cambio no se ha podido guardar y se ha deshecho',
       refusedSection: 'Sin guardar',
       refusedWithoutText: 'Este cambio no contenía texto.',
-      storageFull: 'Tu teléfono no tiene espacio. Deja Pauta abierta hasta que se sincronice.',
+      storageFull: 'Tu móvil no tiene espacio. Deja Pauta abierta hasta que se sincronice.',
       conflictWon: 'También cambió en otro dispositivo. Tu cambio era el último.',
       conflictLost: 'Cambió después en otro dispositivo. Se conserva ese cambio.',
       textConflict: 'Editado en dos dispositivos. Se conservan las dos versiones.',
