@@ -9,7 +9,13 @@ export function Badge({ label, icon, tone = 'neutral' }) {
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
       {icon ? <Icon name={icon} size={14} color={foreground} /> : null}
-      <Text variant="labelMedium" color={foreground} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="labelMedium"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -10,7 +10,7 @@ export function Header({ title, caption, isModal = false, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, title && caption ? styles.twoLineHeader : null]}>
       <IconButton
         icon={isModal ? 'close' : 'arrow-left'}
         label={isModal ? t('common.close') : t('common.back')}
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: SPACE.xs,
   },
+  twoLineHeader: { paddingBottom: SPACE.md },
   tabHeader: { minHeight: 60, paddingLeft: SPACE.lg, paddingVertical: SPACE.sm },
   text: { flex: 1 },
 });

@@ -9,18 +9,16 @@ import {
 import { SPACE } from '../constants/layout';
 import { useRecurrenceLabel } from '../hooks/useRecurrenceLabel';
 import { useTranslation } from '../hooks/useTranslation';
-import { toggleItem } from '../utils/toggleItem';
 import { Button } from './Button';
-import { Chip, ChipGroup } from './Chip';
 import { DateTimeChip } from './DateTimeChip';
 import { IconButton } from './IconButton';
 import { MenuSheet } from './MenuSheet';
 import { SegmentedControl } from './SegmentedControl';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { WeekdayPicker } from './WeekdayPicker';
 
 const FREQUENCIES = ['daily', 'weekly', 'monthly', 'yearly'];
-const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 
 const PRESET_RULES = [
   null,
@@ -35,7 +33,6 @@ const PRESET_RULES = [
 
 function CustomRuleForm({ initialRule, onSubmit }) {
   const { t } = useTranslation();
-  const { getWeekdayName } = useRecurrenceLabel();
   const [parts, setParts] = useState(() => parseRecurrenceRule(initialRule ?? 'FREQ=WEEKLY'));
   const { frequency, interval, weekdayIndexes, untilDate } = parts;
   const changeParts = (changes) => setParts({ ...parts, ...changes });
@@ -65,17 +62,10 @@ function CustomRuleForm({ initialRule, onSubmit }) {
         />
       </View>
       {frequency === 'weekly' ? (
-        <ChipGroup>
-          {WEEKDAY_INDEXES.map((index) => (
-            <Chip
-              key={index}
-              role="checkbox"
-              label={getWeekdayName(index)}
-              isSelected={weekdayIndexes.includes(index)}
-              onPress={() => changeParts({ weekdayIndexes: toggleItem(weekdayIndexes, index) })}
-            />
-          ))}
-        </ChipGroup>
+        <WeekdayPicker
+          weekdayIndexes={weekdayIndexes}
+          onChange={(indexes) => changeParts({ weekdayIndexes: indexes })}
+        />
       ) : null}
       <View style={styles.row}>
         <Text variant="labelLarge" style={styles.label}>

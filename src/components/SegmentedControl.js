@@ -33,6 +33,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
                 variant="labelMedium"
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
                 numberOfLines={1}
+                maxFontSizeMultiplier={1.1}
               >
                 {option.label}
               </Text>

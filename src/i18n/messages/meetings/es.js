@@ -80,7 +80,7 @@ export const spanishMeetingMessages = {
       message: 'Prepara una con su orden del día o importa una invitación que hayas recibido.',
     },
     tabs: {
-      agenda: 'Orden del día',
+      agenda: 'Agenda',
       attendees: 'Asistentes',
       minutes: 'Acta',
       agreements: 'Acuerdos',

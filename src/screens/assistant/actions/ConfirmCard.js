@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACE.sm, padding: 14 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: SPACE.xs },
-  dismiss: { paddingHorizontal: SPACE.xs },
-  edit: { paddingHorizontal: SPACE.md },
-  confirm: { flexGrow: 1, paddingHorizontal: SPACE.md },
+  dismiss: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  edit: { flexGrow: 1, paddingHorizontal: SPACE.md },
+  confirm: { flexGrow: 4, paddingHorizontal: SPACE.md },
 });

@@ -33,7 +33,8 @@ export function ItemBlock({ item, frame, isWide }) {
   const kindName = item.isHoliday
     ? t('holidays.name')
     : (item.source?.name ?? t(`items.${item.collection}.name`));
-  const textProps = { color: textColor, maxFontSizeMultiplier: MAX_GRID_FONT_SCALE };
+  // `LINE_HEIGHT` and `NARROW_LETTER_WIDTH` assume unscaled text in a narrow block.
+  const textProps = { color: textColor, maxFontSizeMultiplier: isWide ? MAX_GRID_FONT_SCALE : 1 };
 
   return (
     <Touchable

@@ -54,7 +54,12 @@ export function DetailTabs({ tabs, selectedTab, onSelect }) {
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, marginHorizontal: -SPACE.lg, borderBottomWidth: 1 },
-  content: { gap: SPACE.lg + SPACE.xs, paddingHorizontal: SPACE.lg },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+  },
   tab: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
