@@ -7,7 +7,7 @@ import { impactAsync, notificationAsync } from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
 import { WebView } from 'react-native-webview';
 import { createFileService } from './createFileService';
-import { createReminderServices } from './reminders/createReminderServices';
+import { createPushService } from './reminders/createPushService';
 import { createScriptServices } from './scripts/createScriptServices';
 import { createVoiceServices } from './voice/createVoiceServices';
 
@@ -31,10 +31,10 @@ export function createDeviceServices() {
     haptics: { playImpact: () => impactAsync(), playSuccess: () => notificationAsync() },
     clipboard: { copyText: setStringAsync },
     files: createFileService(),
+    pushService: createPushService(),
     DateTimePicker,
     WebView,
     ...createScriptServices(),
     ...createVoiceServices(),
-    ...createReminderServices(),
   };
 }

@@ -11,7 +11,6 @@ export const planningMessages = {
     tasks: { moved: 'Task moved' },
     due: {
       lists: { today: 'Today', upcoming: 'Upcoming', overdue: 'Overdue' },
-      reschedule: 'Reschedule',
       rescheduleTask: 'Reschedule %{title}',
       rescheduleAll: 'Reschedule all',
       rescheduled: { one: 'Task rescheduled', other: '%{count} tasks rescheduled' },
@@ -60,7 +59,6 @@ export const planningMessages = {
     tasks: { moved: 'Tarea movida' },
     due: {
       lists: { today: 'Hoy', upcoming: 'Próximas', overdue: 'Vencidas' },
-      reschedule: 'Reprogramar',
       rescheduleTask: 'Reprogramar %{title}',
       rescheduleAll: 'Reprogramar todas',
       rescheduled: { one: 'Tarea reprogramada', other: '%{count} tareas reprogramadas' },

@@ -1,3 +1,0 @@
-import { createPushService } from './createPushService';
-
-export const createReminderServices = () => ({ pushService: createPushService() });
