@@ -113,7 +113,7 @@ test.each([
   expect(await listPendingRequests()).toHaveLength(count);
 });
 
-test('inviting the address settles its request', async () => {
+test('inviting the address resolves its request', async () => {
   await requestAccess();
   await fixture.inviteAddresses([ACCESS_REQUEST.email]);
 

@@ -34,13 +34,9 @@ test('with a filter on, a card lands between its visible neighbours and hidden c
 
   await waitUntil(async () => {
     const tasks = await server.listDocuments(`users/${member.uid}/tasks`);
-    expect(tasks.sort((a, b) => a.position - b.position).map(({ title }) => title)).toEqual([
-      'First',
-      'Moved',
-      'Hidden A',
-      'Hidden B',
-      'Second',
-    ]);
+    expect(
+      tasks.sort((first, second) => first.position - second.position).map(({ title }) => title),
+    ).toEqual(['First', 'Moved', 'Hidden A', 'Hidden B', 'Second']);
   });
 });
 

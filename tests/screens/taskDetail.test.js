@@ -65,7 +65,7 @@ test('checklist items can be added, ticked and reordered', async () => {
 
   await waitUntil(async () => {
     const items = await server.listDocuments(`users/${member.uid}/checklistItems`);
-    expect(items.sort((a, b) => a.position - b.position)).toMatchObject([
+    expect(items.sort((first, second) => first.position - second.position)).toMatchObject([
       { text: 'Sign', done: false },
       { text: 'Print', done: true },
     ]);

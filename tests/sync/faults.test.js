@@ -36,7 +36,7 @@ async function expectDevicesToEqualServer(apps) {
 }
 
 test(
-  `after ${OPERATION_COUNT} operations with seed ${SEED}, all devices equal the server and no text is gone`,
+  `after ${OPERATION_COUNT} operations with seed ${SEED}, all devices equal the server and no text is lost`,
   async () => {
     const apps = await Promise.all(
       Array.from({ length: DEVICE_COUNT }, () => launchStore(workspace.member)),

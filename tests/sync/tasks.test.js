@@ -97,7 +97,7 @@ describe('restoring a task from Trash', () => {
     expect(app.getDocument('projects', 'project').trashedAt).toBeNull();
   });
 
-  test('puts it in the Inbox when its project is gone', async () => {
+  test('puts it in the Inbox when its project is deleted', async () => {
     const app = await workspace.launchOffline();
 
     app.dispatch(restoreDocument('tasks', 'task'));

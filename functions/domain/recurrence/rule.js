@@ -15,7 +15,8 @@ const RULE_PATTERN =
 
 const isExistingDate = (date) => getClampedDate(getMonthIndex(date), getDayOfMonth(date)) === date;
 
-const sortWeekdayIndexes = (weekdayIndexes) => [...new Set(weekdayIndexes)].sort((a, b) => a - b);
+const sortWeekdayIndexes = (weekdayIndexes) =>
+  [...new Set(weekdayIndexes)].sort((first, second) => first - second);
 
 /** Returns null when `ruleText` is outside the subset or its parts are in another order. */
 export function parseRecurrenceRule(ruleText) {

@@ -6,24 +6,24 @@ const getContentKey = ({ title, startAt, endAt }) => JSON.stringify([title, star
 /**
  * Returns the `{ type, documentId, fields }` changes that turn `storedEvents` into `events`. Both
  * map a document ID to fields. Some feeds change every UID on each download, so an event with a
- * new ID takes over a leftover document that has the same title and times.
+ * new ID reuses an unmatched document that has the same title and times.
  */
 export function diffEvents(storedEvents, events) {
-  const leftoverIdsByContent = new Map();
+  const unmatchedIdsByContent = new Map();
   for (const [documentId, fields] of storedEvents) {
     if (!events.has(documentId))
-      appendToGroup(leftoverIdsByContent, getContentKey(fields), documentId);
+      appendToGroup(unmatchedIdsByContent, getContentKey(fields), documentId);
   }
 
   const changes = [];
   for (const [id, fields] of events) {
     const storedId = storedEvents.has(id)
       ? id
-      : leftoverIdsByContent.get(getContentKey(fields))?.shift();
+      : unmatchedIdsByContent.get(getContentKey(fields))?.shift();
     if (!storedId) changes.push({ type: 'create', documentId: id, fields });
     else if (!isEqual(storedEvents.get(storedId), fields))
       changes.push({ type: 'update', documentId: storedId, fields });
   }
-  const deletedIds = [...leftoverIdsByContent.values()].flat();
+  const deletedIds = [...unmatchedIdsByContent.values()].flat();
   return [...changes, ...deletedIds.map((documentId) => ({ type: 'delete', documentId }))];
 }

@@ -12,8 +12,8 @@ import { measureAudio } from './splitAudio.js';
 import { summarizeTranscript } from './summarizeTranscript.js';
 import { runInTemporaryDirectory, transcribeAudio } from './transcribeAudio.js';
 
-/** A run starts no request after its budget, so it ends within the 9-minute function timeout. */
-const RUN_BUDGET_MS = 5 * MINUTE_MS;
+/** A run starts no request after this duration, so it ends within the 9-minute function timeout. */
+const MAX_RUN_DURATION_MS = 5 * MINUTE_MS;
 const LEASE_MS = 10 * MINUTE_MS;
 const CHECKPOINT_INTERVAL_MS = 20_000;
 const RETRY_DELAY_MS = MINUTE_MS;
@@ -72,8 +72,8 @@ async function prepareAudio(run, directory) {
   return audioPath;
 }
 
-/** Extends `run.progress`. Resolves to whether the audio ended within the run's budget. */
-async function transcribeWithinBudget(run, audioPath) {
+/** Extends `run.progress`. Resolves to whether the audio ended before `run.deadline`. */
+async function transcribeUntilDeadline(run, audioPath) {
   const { context, uid, job, progress, deadline } = run;
   let checkpointAt = context.clock.now() + CHECKPOINT_INTERVAL_MS;
   const audio = { uid, audioPath, lang: job.lang, fromS: progress.doneS };
@@ -92,7 +92,7 @@ async function transcribeWithinBudget(run, audioPath) {
 async function processAudio(run) {
   const { context, uid, voiceNoteId, job, progress } = run;
   const isComplete = await runInTemporaryDirectory(async (directory) =>
-    transcribeWithinBudget(run, await prepareAudio(run, directory)),
+    transcribeUntilDeadline(run, await prepareAudio(run, directory)),
   );
   if (!isComplete)
     return saveRun(run, { ...progress, runAt: context.clock.now(), attemptCount: 0 });
@@ -133,7 +133,7 @@ export async function runVoiceJob(context, noteKey) {
     context,
     job,
     progress: { segments, doneS, attemptCount },
-    deadline: context.clock.now() + RUN_BUDGET_MS,
+    deadline: context.clock.now() + MAX_RUN_DURATION_MS,
   };
   try {
     if (attemptCount > MAX_ATTEMPT_COUNT) await failRun(run, 'transcription_failed');

@@ -48,11 +48,11 @@ export function selectNewlyStoredRecording(state) {
 
 /** A recording whose note seems to have been deleted for good. */
 export function selectDeletedRecording(state) {
-  const isSettled =
+  const isSynchronized =
     selectIsConnected(state) &&
     !selectIsLoading(state, 'voiceNotes') &&
     selectPendingCount(state) === 0;
-  if (!isSettled) return undefined;
+  if (!isSynchronized) return undefined;
   return listRecordings(state).find(
     (recording) => recording.wasNoteStored && !selectNote(state, recording),
   );

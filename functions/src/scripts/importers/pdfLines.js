@@ -16,7 +16,7 @@ function findDominantValue(spans, property) {
   for (const { text, [property]: value } of spans) {
     lengthByValue.set(value, (lengthByValue.get(value) ?? 0) + text.length);
   }
-  return [...lengthByValue].sort((a, b) => b[1] - a[1])[0]?.[0];
+  return [...lengthByValue].sort((first, second) => second[1] - first[1])[0]?.[0];
 }
 
 export function findBodyFont(spans) {

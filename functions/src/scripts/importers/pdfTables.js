@@ -8,7 +8,8 @@ const createCell = (phrase) => ({ phrases: [phrase], left: phrase.left, right: p
 const getTop = (row) => row[0].phrases[0].baseline;
 const getBottom = (row) =>
   row.reduce((max, cell) => Math.max(max, cell.phrases.at(-1).baseline), -Infinity);
-const measureOverlap = (a, b) => Math.min(a.right, b.right) - Math.max(a.left, b.left);
+const measureOverlap = (first, second) =>
+  Math.min(first.right, second.right) - Math.max(first.left, second.left);
 
 function extendCell(cell, phrase) {
   cell.phrases.push(phrase);
@@ -65,7 +66,7 @@ function isNextTableRow(previousRow, row) {
   if (spacing <= 0 || spacing > MAX_ROW_SPACING_EM * fontSize) return false;
   const [fewerGutters, moreGutters] = [previousRow, row]
     .map(listGutters)
-    .sort((a, b) => a.length - b.length);
+    .sort((first, second) => first.length - second.length);
   const isAligned = (gutter) =>
     moreGutters.some((other) => measureOverlap(gutter, other) > MIN_GUTTER_EM * fontSize);
   return fewerGutters.length > 0 && fewerGutters.every(isAligned);
