@@ -1,20 +1,19 @@
 import MarkdownIt from 'markdown-it';
-import { parseWikilink, WIKILINK_SOURCE } from '../notes/wikilinkSyntax.js';
+import { replaceWikilinksWithLabels } from '../notes/wikilinkSyntax.js';
 
-const WIKILINK_PATTERN = new RegExp(WIKILINK_SOURCE, 'g');
 const CHECKBOX_PATTERN = /^\[[ xX]\] /;
 const CELL_SEPARATOR = ' · ';
 
 const markdownIt = new MarkdownIt();
 
 function renderInline({ children }) {
-  return children
+  const text = children
     .filter((token) => token.type !== 'image')
     .map((token) => (token.type.endsWith('break') ? '\n' : token.content))
     .join('')
     .replace(/\n(?=\p{Ll})/gu, ' ')
-    .replace(CHECKBOX_PATTERN, '')
-    .replace(WIKILINK_PATTERN, (source, content) => parseWikilink(content).label);
+    .replace(CHECKBOX_PATTERN, '');
+  return replaceWikilinksWithLabels(text);
 }
 
 /**

@@ -1,3 +1,5 @@
+import { sumBy } from '../sums.js';
+
 /** Six terms have at most 20 combinations of one size, and Firestore allows 30 disjunctions. */
 const MAX_COMBINED_TERM_COUNT = 6;
 const MAX_FILTER_COUNT = 60;
@@ -15,7 +17,7 @@ function combineTerms(terms, chunkCount, limit) {
     combination.reduce((count, term) => (count * term.chunkCount) / chunkCount, chunkCount);
   for (let size = 1; size < terms.length; size += 1) {
     const combinations = listCombinations(terms, size);
-    const matchCount = combinations.reduce((sum, entry) => sum + estimateMatchCount(entry), 0);
+    const matchCount = sumBy(combinations, estimateMatchCount);
     if (matchCount <= limit && combinations.length * size <= MAX_FILTER_COUNT) return combinations;
   }
   return [terms];

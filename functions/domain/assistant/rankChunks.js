@@ -1,3 +1,4 @@
+import { sumBy } from '../sums.js';
 import { getChunkText } from './buildChunks.js';
 import { FRAMING_WORDS } from './stopWords.js';
 import { listContentWords, listTerms, toTerm } from './terms.js';
@@ -25,8 +26,6 @@ const SECTION_KEYWORDS = {
   agreements: 'meeting minutes agreement agreed decided decision reunión acta acuerdo decidir',
   actionItems: 'meeting minutes action reunión acta acción',
 };
-
-const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
 
 const listChunkWords = (chunk) =>
   listContentWords([chunk.title, SECTION_KEYWORDS[chunk.section], getChunkText(chunk)].join('\n'));

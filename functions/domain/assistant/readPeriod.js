@@ -3,6 +3,7 @@ import { parseQuickAdd } from '../parseQuickAdd.js';
 import { MONTHS, NUMBERS, WEEKDAYS } from '../quickAdd/vocabulary.js';
 import { addMonths, getClampedDate, getMonthIndex } from '../recurrence/months.js';
 import { foldText } from '../search/foldText.js';
+import { collapseWhitespace } from '../text/collapseWhitespace.js';
 
 const SATURDAY_INDEX = 5;
 const MAX_DAY_COUNT = 366;
@@ -115,7 +116,7 @@ function readNamedPeriod(text, context) {
  * `{ startDate, endDate }` with an exclusive end, or null, and `remainder` is the other text, folded.
  */
 export function readPeriod(question, options) {
-  const text = foldText(question).replace(/[?!']/g, ' ').replace(/\s+/g, ' ').trim();
+  const text = collapseWhitespace(foldText(question).replace(/[?!']/g, ' '));
   const today = toLocalDateTime(options.now, options.timeZone).date;
   const context = { today, isPast: PAST_PATTERN.test(text.replace('pasado manana', '')) };
   const isDayCount = /\b(next|last|past|proxim[oa]s|ultim[oa]s) \d/.test(text);

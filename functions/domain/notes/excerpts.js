@@ -1,14 +1,12 @@
 import { getLineRange } from '../markdown/textChanges.js';
-import { parseWikilink, WIKILINK_SOURCE } from './wikilinkSyntax.js';
+import { replaceWikilinksWithLabels } from './wikilinkSyntax.js';
 
 const EXCERPT_SOURCE_LENGTH = 300;
 const LEADING_CONTEXT_LENGTH = 24;
-const WIKILINK_PATTERN = new RegExp(WIKILINK_SOURCE, 'g');
 
 /** Approximate and fast, for one line of a list row. */
 function removeMarkup(markdown) {
-  return markdown
-    .replace(WIKILINK_PATTERN, (source, content) => parseWikilink(content).label)
+  return replaceWikilinksWithLabels(markdown)
     .replace(/!?\[([^[\]\n]*)\]\([^)\n]*\)?/g, '$1')
     .replace(/^[ \t>]*(?:#{1,6} |(?:[-*+]|\d+[.)]) +(?:\[[ xX]\])?)?/gm, '')
     .replace(/\*+|`+|~~+|-{3,}|\|/g, '')

@@ -2,6 +2,7 @@
  * A stroke is `{ tool, color, width, order, points }`. `points` is `[x0, y0, x1, y1…]` in canvas
  * units, which are screen points at 100% zoom. Strokes are painted in ascending `order`.
  */
+import { sumBy } from '../sums.js';
 import { MAX_CANVAS_LENGTH, MAX_STROKE_COUNT } from './collections.js';
 
 const STEPS_PER_UNIT = 10;
@@ -44,6 +45,6 @@ export function listStrokes(encodedStrokes, knownStrokes = new Map()) {
 
 export function isCanvasFull(encodedStrokes) {
   const values = Object.values(encodedStrokes);
-  const length = values.reduce((sum, encodedStroke) => sum + encodedStroke.length, 0);
+  const length = sumBy(values, (encodedStroke) => encodedStroke.length);
   return values.length >= MAX_STROKE_COUNT || length >= MAX_CANVAS_LENGTH;
 }

@@ -4,6 +4,7 @@ import { getTitleKey } from './titles.js';
 export const WIKILINK_SOURCE = '\\[\\[([^[\\]\\n]+)\\]\\]';
 
 const WIKILINK_PATTERN = new RegExp(WIKILINK_SOURCE, 'y');
+const GLOBAL_WIKILINK_PATTERN = new RegExp(WIKILINK_SOURCE, 'g');
 
 /** In a table cell the alias separator is written `\|`. */
 const TARGET_END_PATTERN = /#|\\?\||$/;
@@ -20,6 +21,9 @@ export function parseWikilink(content) {
   const label = aliasParts.join('|').trim() || [title, heading].filter(Boolean).join(' › ');
   return { title, heading, label, titleLength };
 }
+
+export const replaceWikilinksWithLabels = (text) =>
+  text.replace(GLOBAL_WIKILINK_PATTERN, (source, content) => parseWikilink(content).label);
 
 /** Returns the match of `WIKILINK_SOURCE` that starts at `offset` of `text`, or null. */
 export function matchWikilink(text, offset) {

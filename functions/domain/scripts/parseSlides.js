@@ -1,3 +1,4 @@
+import { sumBy } from '../sums.js';
 import { getBlockText, parseBlocks } from './parseBlocks.js';
 import { splitSlides } from './splitSlides.js';
 
@@ -65,4 +66,4 @@ export function parseSlides(markdown, previousSlides = []) {
   }));
 }
 
-export const getTotalSeconds = (slides) => slides.reduce((sum, slide) => sum + slide.seconds, 0);
+export const getTotalSeconds = (slides) => sumBy(slides, (slide) => slide.seconds);

@@ -1,3 +1,4 @@
+import { sumBy, sumValues } from '../sums.js';
 import { getPlainText } from './parseBlocks.js';
 
 /** Lengths are in points on a 16:9 slide, unless the name ends in `EM`. */
@@ -57,7 +58,7 @@ function measureWords(runs, isBold) {
   const ratio = isBold || runs.some((run) => run.bold) ? BOLD_WIDTH_RATIO : 1;
   const minWidth = runs.some((run) => run.code) ? MONOSPACE_WIDTH_EM : 0;
   const measureWord = (word) =>
-    [...`${word} `].reduce((sum, char) => sum + Math.max(minWidth, getCharacterWidthEm(char)), 0);
+    sumBy([...`${word} `], (char) => Math.max(minWidth, getCharacterWidthEm(char)));
   return getPlainText(runs)
     .split('\n')
     .map((line) => line.split(' ').map((word) => measureWord(word) * ratio));
@@ -80,7 +81,6 @@ function measureHeightEm(lines, widthEm) {
   return lineCount * LINE_HEIGHT_EM;
 }
 
-const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 const findMax = (values) => values.reduce((max, value) => Math.max(max, value), 0);
 
 /** Returns the fraction of the table's width that each column takes. */

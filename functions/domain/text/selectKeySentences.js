@@ -1,4 +1,5 @@
 import { eng, spa } from 'stopword';
+import { sumBy } from '../sums.js';
 import { splitSentences } from './splitSentences.js';
 
 /** Inflections of a word mostly share this many leading letters, in both languages. */
@@ -42,7 +43,7 @@ export function selectKeySentences(text, { maxCount = 5 } = {}) {
   const computeScore = ({ terms }) =>
     terms.every((term) => coveredTerms.has(term))
       ? 0
-      : terms.reduce((sum, term) => sum + getWeight(term), 0) / Math.sqrt(terms.length + 1);
+      : sumBy(terms, getWeight) / Math.sqrt(terms.length + 1);
 
   const selected = new Set();
   const selectionCount = Math.min(maxCount, Math.ceil(candidates.length / 3));

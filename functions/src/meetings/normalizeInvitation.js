@@ -9,17 +9,17 @@ import {
   MAX_ICS_UID_LENGTH,
   MAX_NAME_LENGTH,
 } from '../../domain/meetings/collections.js';
+import { toStoredText } from '../toStoredText.js';
 
 const DEFAULT_TITLES = { en: 'Untitled meeting', es: 'Reunión sin título' };
 
-/** `toWellFormed` repairs a surrogate pair that the limit splits. */
-const truncateText = (text, maxLength) => (text ?? '').trim().slice(0, maxLength).toWellFormed();
+const normalizeText = (text, maxLength) => toStoredText((text ?? '').trim(), maxLength);
 
 function normalizeTexts({ title, location, description }, locale) {
   const texts = {
-    title: truncateText(title?.replace(/\s+/g, ' '), MAX_TITLE_LENGTH) || DEFAULT_TITLES[locale],
-    location: truncateText(location, MAX_LOCATION_LENGTH),
-    agendaMd: truncateText(description, MAX_AGENDA_LENGTH),
+    title: normalizeText(title?.replace(/\s+/g, ' '), MAX_TITLE_LENGTH) || DEFAULT_TITLES[locale],
+    location: normalizeText(location, MAX_LOCATION_LENGTH),
+    agendaMd: normalizeText(description, MAX_AGENDA_LENGTH),
   };
   const isTruncated =
     title?.length > MAX_TITLE_LENGTH ||
@@ -30,7 +30,7 @@ function normalizeTexts({ title, location, description }, locale) {
 
 function toPerson({ email, name }) {
   if (!emailSchema.safeParse(email).success) return null;
-  return { email, name: truncateText(name, MAX_NAME_LENGTH) || null, memberId: null };
+  return { email, name: normalizeText(name, MAX_NAME_LENGTH) || null, memberId: null };
 }
 
 function getIcsUid({ uid, title, start }) {

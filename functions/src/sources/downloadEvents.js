@@ -5,6 +5,7 @@ import { MAX_SOURCE_EVENT_COUNT } from '../../domain/sources/collections.js';
 import { expandCalendarFeed } from '../calendar/expandCalendarFeed.js';
 import { assertOccurrenceCount } from '../icalendar/limits.js';
 import { getText, parseCalendar } from '../icalendar/parseCalendar.js';
+import { toStoredText } from '../toStoredText.js';
 import { fetchCalDavCalendar } from './caldav/fetchCalDavCalendar.js';
 import { fetchSubscription } from './fetchSubscription.js';
 
@@ -25,19 +26,16 @@ function getSyncWindow(nowMs) {
   };
 }
 
-/** Firestore would not return a split surrogate pair as it was written. */
-export const truncateText = (text, maxLength) => text.slice(0, maxLength).toWellFormed();
-
 function toEvent({ occurrenceKey, uid, title, location, start, end, timeZone }, member) {
   return {
     occurrenceKey,
     fields: {
-      title: truncateText(title ?? UNTITLED_BY_LOCALE[member.locale], MAX_TITLE_LENGTH),
-      location: truncateText(location ?? '', MAX_LOCATION_LENGTH),
+      title: toStoredText(title ?? UNTITLED_BY_LOCALE[member.locale], MAX_TITLE_LENGTH),
+      location: toStoredText(location ?? '', MAX_LOCATION_LENGTH),
       startAt: start,
       endAt: end,
       timeZone: timeZone ?? member.timeZone,
-      externalUid: uid && truncateText(uid, MAX_UID_LENGTH),
+      externalUid: uid && toStoredText(uid, MAX_UID_LENGTH),
     },
   };
 }

@@ -8,8 +8,9 @@ import {
 import { createCallableError } from '../callables/createCallableError.js';
 import { computeKeyedHash } from '../computeKeyedHash.js';
 import { buildDocument, deleteSyncedDocument } from '../sync/syncedWrites.js';
+import { toStoredText } from '../toStoredText.js';
 import { discoverCalendars } from './caldav/discoverCalendars.js';
-import { downloadEvents, truncateText } from './downloadEvents.js';
+import { downloadEvents } from './downloadEvents.js';
 import { decryptConnection, encryptConnection } from './encryptConnection.js';
 import { describeSourceError } from './sourceErrors.js';
 import { getJobReference, getSourceReference, toSourceDocumentKey } from './syncJobs.js';
@@ -40,7 +41,7 @@ export async function discoverCalDavCalendars(context, { data: account, member }
   return calendars.map(({ url, name }) => ({
     sourceId: deriveSourceId(context, member.id, url),
     url,
-    name: truncateText(name, MAX_SOURCE_NAME_LENGTH),
+    name: toStoredText(name, MAX_SOURCE_NAME_LENGTH),
   }));
 }
 
@@ -54,7 +55,7 @@ function createSource(context, sourceKey, { connection, name }) {
 
     const { hostname } = new URL(connection.serverUrl ?? connection.url);
     const source = buildDocument(context, 'calendarSources', {
-      name: truncateText(name || hostname, MAX_SOURCE_NAME_LENGTH),
+      name: toStoredText(name || hostname, MAX_SOURCE_NAME_LENGTH),
       color: selectLeastUsedColor(sources),
       kind: connection.kind,
       host: hostname,

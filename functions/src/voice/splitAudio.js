@@ -1,3 +1,4 @@
+import { sumValues } from '../../domain/sums.js';
 import { SAMPLE_RATE } from './ffmpeg.js';
 
 const FRAMES_PER_SECOND = 50;
@@ -15,8 +16,6 @@ const MIN_NOISE_RATIO = 1.5;
 const MIN_SPEECH_FRAME_COUNT = 8;
 
 const WAVEFORM_BAR_COUNT = 48;
-
-const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 
 function measureLevel(pcm) {
   let squareSum = 0;

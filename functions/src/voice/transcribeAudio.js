@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { collapseWhitespace } from '../../domain/text/collapseWhitespace.js';
 import { decodeAudio } from './ffmpeg.js';
 import { splitAudio } from './splitAudio.js';
 
@@ -28,7 +29,7 @@ export async function* transcribeAudio({ modelClient }, { uid, audioPath, lang, 
   for await (const { wav, startS, endS } of splitAudio(decodeAudio(audioPath))) {
     if (endS <= fromS) continue;
     const text = await modelClient.transcribe({ uid, wav, lang });
-    const spokenText = text.replace(SOUND_DESCRIPTION, ' ').replace(/\s+/g, ' ').trim();
+    const spokenText = collapseWhitespace(text.replace(SOUND_DESCRIPTION, ' '));
     yield { startS, endS, text: spokenText.slice(0, MAX_TEXT_LENGTH) };
   }
 }

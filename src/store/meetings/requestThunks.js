@@ -1,6 +1,7 @@
 /** The online actions of a meeting. None is queued: each runs once, when the member asks. */
 import { SECOND_MS } from '../../../functions/domain/durations';
 import { MAX_INVITATION_FILE_BYTE_COUNT } from '../../../functions/domain/meetings/schemas';
+import { createRefusal } from '../../utils/createRefusal';
 import { callFunction } from '../callFunction';
 import { selectTimeZone } from '../session/selectors';
 import { selectIsConnected, selectPendingCount } from '../sync/syncSlice';
@@ -8,9 +9,6 @@ import { selectIsConnected, selectPendingCount } from '../sync/syncSlice';
 const POLL_INTERVAL_MS = 50;
 const PENDING_EDITS_TIMEOUT_MS = 30 * SECOND_MS;
 const UPLOAD_TIMEOUT_MS = 300 * SECOND_MS;
-
-/** Has the shape of a callable's refusal, so that `describeError` reads it. */
-const createRefusal = (reason) => Object.assign(new Error(reason), { details: { reason } });
 
 function assertConnected(state) {
   if (!selectIsConnected(state)) throw createRefusal('meeting_needs_connection');

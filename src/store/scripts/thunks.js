@@ -4,7 +4,9 @@ import { LIMIT_VALUES, MAX_IMPORT_BYTES } from '../../../functions/domain/script
 import { parseSlides } from '../../../functions/domain/scripts/parseSlides';
 import { renderPrintHtml } from '../../../functions/domain/scripts/renderSlidesHtml';
 import { OFFICE_MIME_TYPES } from '../../../functions/domain/scripts/transfer';
+import { truncateText } from '../../../functions/domain/text/truncateText';
 import { toFileName } from '../../../functions/domain/toFileName';
+import { createRefusal } from '../../utils/createRefusal';
 import { selectDocument } from '../documents/selectors';
 import { selectLocale } from '../session/selectors';
 
@@ -13,22 +15,16 @@ const PROMPTER_SETTINGS_KEY = 'prompterSettings';
 /** Covers the upload of the largest file on a slow connection, and its conversion. */
 const CONVERSION_CALL_OPTIONS = { timeout: 10 * MINUTE_MS };
 
-/** Has the `details` of the server's refusal, for a cause that the device can see by itself. */
-const createRefusal = (reason) =>
-  Object.assign(new Error(reason), { details: { reason, values: LIMIT_VALUES } });
-
 function toTitle(fileName) {
   const baseName = fileName.normalize('NFC').replace(/\.(docx|pdf)$/i, '');
-  // The cut can fall inside a surrogate pair.
-  const title = baseName.slice(0, MAX_TITLE_LENGTH).replace(/[\ud800-\udbff]$/, '');
-  return title.trim() || fileName.trim();
+  return truncateText(baseName, MAX_TITLE_LENGTH).trim() || fileName.trim();
 }
 
 /** Converts a picked `file`, and resolves to the fields of its script. Calls `onRead` before the upload. */
 export const convertScriptFile =
   (file, onRead) =>
   async (dispatch, getState, { callFunction }) => {
-    if (file.size > MAX_IMPORT_BYTES) throw createRefusal('document_file_too_large');
+    if (file.size > MAX_IMPORT_BYTES) throw createRefusal('document_file_too_large', LIMIT_VALUES);
     const request = { fileName: file.name, base64: await file.readBase64() };
     onRead();
     const { bodyMd } = await callFunction('importScript', request, CONVERSION_CALL_OPTIONS);

@@ -1,6 +1,7 @@
 import writeExcelFile from 'write-excel-file/universal-single-thread';
 import { LABELS_BY_LOCALE } from '../../../domain/scripts/documentLabels.js';
 import { COLORS } from '../../../domain/scripts/slideLayout.js';
+import { sumBy } from '../../../domain/sums.js';
 
 const COLUMNS = [
   { label: 'slide', width: 12 },
@@ -34,7 +35,7 @@ const splitCellText = (text) =>
 function estimateRowHeight(texts) {
   const lineCounts = texts.map((text, index) => {
     const { width } = COLUMNS[index + 1];
-    return text.split('\n').reduce((sum, line) => sum + Math.ceil((line.length + 1) / width), 0);
+    return sumBy(text.split('\n'), (line) => Math.ceil((line.length + 1) / width));
   });
   return Math.min((Math.max(...lineCounts) + 0.5) * LINE_HEIGHT, MAX_ROW_HEIGHT);
 }

@@ -9,6 +9,7 @@ import {
   getMarkerWidthEm,
   SLIDE_MARGIN_X,
 } from '../../../domain/scripts/slideLayout.js';
+import { sumBy, sumValues } from '../../../domain/sums.js';
 
 const BOLD_BLOCK_TYPES = ['title', 'heading', 'sentence'];
 const STANDALONE_BLOCK_TYPES = ['table', 'quote'];
@@ -87,10 +88,7 @@ function addTable(slide, { block, fontSize, rowHeights }, { top, languageTag }) 
     }));
   });
   slide.addTable(rows, {
-    ...getFrame(
-      top,
-      rowHeights.reduce((sum, height) => sum + height),
-    ),
+    ...getFrame(top, sumValues(rowHeights)),
     colW: getColumnFractions(block.rows).map((fraction) => toInches(fraction * CONTENT_WIDTH)),
     rowH: rowHeights.map(toInches),
     margin: toInches(CELL_PADDING_EM * fontSize),
@@ -141,7 +139,7 @@ function groupBoxes(boxes) {
 export function addBoxes(slide, boxes, { top: firstTop, languageTag }) {
   let top = firstTop;
   for (const group of groupBoxes(boxes)) {
-    const height = group.reduce((sum, box) => sum + box.height, 0);
+    const height = sumBy(group, (box) => box.height);
     const { type } = group[0].block;
     if (type === 'table') {
       addTable(slide, group[0], { top, languageTag });

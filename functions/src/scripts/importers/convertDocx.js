@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import JSZip from 'jszip';
 import mammoth from 'mammoth';
+import { sumBy } from '../../../domain/sums.js';
 import { DocumentError } from '../DocumentError.js';
 import { DOCX_STYLE_NAMES } from '../docxStyleNames.js';
 import { convertHtmlToMarkdown } from './convertHtmlToMarkdown.js';
@@ -102,9 +103,7 @@ function hoistPageBreak(element) {
 }
 
 function transformDocument(document) {
-  assertScriptLength(
-    listLeaves(document).reduce((sum, leaf) => sum + (leaf.value?.length ?? 0), 0),
-  );
+  assertScriptLength(sumBy(listLeaves(document), (leaf) => leaf.value?.length ?? 0));
   return { ...document, children: document.children.flatMap(hoistPageBreak) };
 }
 

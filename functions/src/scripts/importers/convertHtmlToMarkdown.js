@@ -1,10 +1,6 @@
 import TurndownService from 'turndown';
-import {
-  collapseWhitespace,
-  escapeMarkdown,
-  formatHeading,
-  formatTable,
-} from './formatMarkdown.js';
+import { collapseWhitespace } from '../../../domain/text/collapseWhitespace.js';
+import { escapeMarkdown, formatHeading, formatTable } from './formatMarkdown.js';
 
 const HEADING_LEVELS = [1, 2, 3, 4, 5, 6];
 const HEADING_TAGS = HEADING_LEVELS.map((level) => `h${level}`);
@@ -57,7 +53,7 @@ function formatListItem(content, node, itemCountByList) {
 function formatCode(_, node) {
   for (const lineBreak of Array.from(node.querySelectorAll('br'))) lineBreak.replaceWith('\n');
   const backtickRuns = node.textContent.match(/`{3,}/g) ?? [];
-  const fence = `${backtickRuns.reduce((a, b) => (b.length > a.length ? b : a), '``')}\``;
+  const fence = `${backtickRuns.reduce((longest, run) => (run.length > longest.length ? run : longest), '``')}\``;
   return formatBlock(`${fence}\n${node.textContent}\n${fence}`);
 }
 

@@ -1,10 +1,6 @@
 import { joinSlides } from '../../../domain/scripts/splitSlides.js';
-import {
-  collapseWhitespace,
-  escapeMarkdown,
-  formatHeading,
-  formatTable,
-} from './formatMarkdown.js';
+import { collapseWhitespace } from '../../../domain/text/collapseWhitespace.js';
+import { escapeMarkdown, formatHeading, formatTable } from './formatMarkdown.js';
 import { groupBlocks } from './pdfBlocks.js';
 import { findBodyFont, LIST_MARKER_PATTERN, mergePhrases, removeRunningText } from './pdfLines.js';
 import { readPdfPages } from './readPdfPages.js';
@@ -78,7 +74,7 @@ export async function convertPdf(buffer) {
   const blocksByPage = groupBlocks(removeRunningText(pages, body.fontSize), body);
   const headings = blocksByPage.flat().filter((block) => block.type === 'heading');
   const headingSizes = [...new Set(headings.map((block) => block.lines[0].fontSize))];
-  headingSizes.sort((a, b) => b - a);
+  headingSizes.sort((first, second) => second - first);
   const compoundWords = new Set(
     spans.flatMap((span) => span.text.toLowerCase().match(COMPOUND_WORD_PATTERN) ?? []),
   );

@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '../../../domain/text/collapseWhitespace.js';
+
 /** Escapes what Markdown would read as markup, and leaves the rest readable in the editor. */
 export function escapeMarkdown(text) {
   return text
@@ -5,8 +7,6 @@ export function escapeMarkdown(text) {
     .replace(/^(\s*)(>|[-=+#](?=[-=#]*(?:\s|$)))/, '$1\\$2')
     .replace(/^(\s*\d+)([.)])(?=\s|$)/, '$1\\$2');
 }
-
-export const collapseWhitespace = (text) => text.replace(/\s+/g, ' ').trim();
 
 /** A leading number needs no escape in a heading. */
 export const formatHeading = (level, markdown) =>

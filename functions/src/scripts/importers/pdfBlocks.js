@@ -1,3 +1,4 @@
+import { sumBy } from '../../../domain/sums.js';
 import { findBodyFont, LIST_MARKER_PATTERN } from './pdfLines.js';
 import { findTables } from './pdfTables.js';
 
@@ -23,7 +24,7 @@ function findLineSpacingEm(lines) {
       continuesSentence(lines[index], line) ? getSpacingEm(lines[index], line) : [],
     )
     .filter((spacing) => spacing > 0.8 && spacing < 2.6)
-    .sort((a, b) => a - b);
+    .sort((first, second) => first - second);
   return spacings[Math.floor(spacings.length / 2)] ?? DEFAULT_LINE_SPACING_EM;
 }
 
@@ -71,7 +72,7 @@ function continuesBlock(block, line, { lineSpacingEm, rightMargin, body }) {
 /** A heading is short, and either larger than the body text or alone in a font of its own. */
 function isHeading({ type, lines }, body) {
   const [{ text, fontSize, fontName }] = lines;
-  const length = lines.reduce((sum, line) => sum + line.text.length, 0);
+  const length = sumBy(lines, (line) => line.text.length);
   if (type === 'item' && !/^\d/.test(text)) return false;
   const isSentence = lines.at(-1).text.endsWith('.');
   if (isSentence && fontSize < body.fontSize * SENTENCE_HEADING_SIZE_RATIO) return false;

@@ -1,6 +1,7 @@
 import { constants, inflateSync } from 'node:zlib';
 import { getDocumentProxy } from 'unpdf';
 import { MAX_SLIDE_COUNT } from '../../../domain/scripts/limits.js';
+import { sumBy } from '../../../domain/sums.js';
 import { DocumentError } from '../DocumentError.js';
 import { assertScriptLength, createLimitError, MAX_PDF_EXPANDED_BYTES } from './importLimits.js';
 
@@ -72,7 +73,7 @@ export async function readPdfPages(buffer) {
     let characterCount = 0;
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
       const page = await readPage(await pdf.getPage(pageNumber));
-      characterCount += page.spans.reduce((sum, span) => sum + span.text.length, 0);
+      characterCount += sumBy(page.spans, (span) => span.text.length);
       assertScriptLength(characterCount);
       pages.push(page);
     }

@@ -1,0 +1,3 @@
+export const sumBy = (items, getValue) => items.reduce((sum, item) => sum + getValue(item), 0);
+
+export const sumValues = (values) => sumBy(values, (value) => value);

@@ -1,0 +1,1 @@
+export const collapseWhitespace = (text) => text.replace(/\s+/g, ' ').trim();
