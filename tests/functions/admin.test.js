@@ -1,5 +1,5 @@
 import { CALLABLES } from '../../functions/src/features.js';
-import { copyDisplayName, listActiveMembers } from '../../functions/src/members/directory.js';
+import { copyDisplayName, getDirectory } from '../../functions/src/members/directory.js';
 import { ACCESS_REQUEST, setUpOrg } from '../support/access.js';
 import { createTestMeeting } from '../support/meetings.js';
 import { createMember } from '../support/members.js';
@@ -11,8 +11,15 @@ const fixture = setUpOrg(server);
 const updateMember = ({ uid }, changes, caller = fixture.admin) =>
   server.callFunction('updateMember', { uid, changes }, caller);
 
+async function listActiveMembers() {
+  const { docs } = await getDirectory(server.context, 'studio')
+    .where('status', '==', 'active')
+    .get();
+  return docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
+}
+
 const listActiveAdmins = async () =>
-  (await listActiveMembers(server.context, 'studio')).filter(({ role }) => role === 'admin');
+  (await listActiveMembers()).filter(({ role }) => role === 'admin');
 
 describe.each(Object.keys(CALLABLES).filter((name) => CALLABLES[name].access === 'admin'))(
   '%s',
@@ -111,7 +118,7 @@ test('a revoked member is refused at once and leaves the active directory', asyn
   await expect(server.callFunction('getServerTime', null, member)).rejects.toMatchObject(
     buildRejection('permission_denied'),
   );
-  expect(await listActiveMembers(server.context, 'studio')).toHaveLength(1);
+  expect(await listActiveMembers()).toHaveLength(1);
 });
 
 test.each([

@@ -1,15 +1,14 @@
+const MAX_VALUE_LENGTH = 2_000_000;
+
 /**
- * AsyncStorage in memory, with Android's limits: `maxValueLength` per value and `maxTotalLength`
+ * AsyncStorage in memory, with Android's limits: `MAX_VALUE_LENGTH` per value and `maxTotalLength`
  * in all. Keys in `unreadableKeys` fail to read.
  */
-export function createMemoryStorage({
-  maxValueLength = 2_000_000,
-  maxTotalLength = Infinity,
-} = {}) {
+export function createMemoryStorage() {
   const storage = {
     values: new Map(),
     unreadableKeys: new Set(),
-    maxTotalLength,
+    maxTotalLength: Infinity,
     getAllKeys: async () => [...storage.values.keys()],
     async getItem(key) {
       if (storage.unreadableKeys.has(key)) throw new Error(`Cannot read ${key}`);
@@ -19,8 +18,8 @@ export function createMemoryStorage({
     removeItem: (key) => storage.multiRemove([key]),
     multiGet: (keys) => Promise.all(keys.map(async (key) => [key, await storage.getItem(key)])),
     async multiSet(pairs) {
-      if (pairs.some(([, value]) => value.length > maxValueLength))
-        throw new Error('Value exceeds maxValueLength');
+      if (pairs.some(([, value]) => value.length > MAX_VALUE_LENGTH))
+        throw new Error('Value exceeds MAX_VALUE_LENGTH');
       if (storage.maxTotalLength < Infinity) {
         const totalLength = [...new Map([...storage.values, ...pairs]).values()].reduce(
           (sum, value) => sum + value.length,

@@ -7,12 +7,6 @@ export function writeDirectoryEntry(context, writer, member) {
   writer.set(getDirectory(context, orgId).doc(id), { displayName, email, role, status });
 }
 
-/** Resolves to `{ id, displayName, email, role, status }` of each active member of the org. */
-export async function listActiveMembers(context, orgId) {
-  const { docs } = await getDirectory(context, orgId).where('status', '==', 'active').get();
-  return docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }));
-}
-
 export const queryActiveAdmins = (context, orgId) =>
   getDirectory(context, orgId).where('status', '==', 'active').where('role', '==', 'admin');
 
