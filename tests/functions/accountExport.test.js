@@ -74,23 +74,24 @@ describe('a full account', () => {
     );
   });
 
-  test('has a vault with each item, its canvas and its audio', () => {
-    const readText = (path) => files[path].toString();
-
-    expect(readText('Tasks/Lisbon office/Sign the lease.md')).toMatch(
-      /- \[x\] Read clause 4.*The landlord agreed/s,
-    );
-    expect(readText('Notes/Clients/Floor plan.md')).toContain(
-      '![Sketch](<../../Canvases/Canvas Floor plan.svg>)',
-    );
-    expect(readText('Canvases/Canvas Floor plan.svg')).toMatch(/^<svg.*<path /);
-    expect(readText('Scripts/Kickoff talk.md')).toContain(SAMPLE_DOCUMENTS.scripts.bodyMd);
-    expect(readText('Meetings/2027-01-14 Supplier review.md')).toMatch(
+  test.each([
+    ['Tasks/Lisbon office/Sign the lease.md', /- \[x\] Read clause 4.*The landlord agreed/s],
+    ['Notes/Clients/Floor plan.md', '![Sketch](<../../Canvases/Canvas Floor plan.svg>)'],
+    ['Canvases/Canvas Floor plan.svg', /^<svg.*<path /],
+    ['Scripts/Kickoff talk.md', SAMPLE_DOCUMENTS.scripts.bodyMd],
+    [
+      'Meetings/2027-01-14 Supplier review.md',
       /We chose the supplier.*NDA · Marta Ruiz.*Signatures\s+- Marta Ruiz · 2027-01-13 09:00/s,
-    );
-    expect(readText('Voice notes/Walkthrough.md')).toMatch(
+    ],
+    [
+      'Voice notes/Walkthrough.md',
       /!\[\[Walkthrough.m4a\]\].*The roof leaks.*\[00:00\] the roof leaks/s,
-    );
+    ],
+  ])('has the content of %s', (path, expectedContent) => {
+    expect(files[path].toString()).toMatch(expectedContent);
+  });
+
+  test('has the audio of a voice note', () => {
     expect(files['Voice notes/Walkthrough.m4a']).toEqual(AUDIO_BYTES);
   });
 
