@@ -94,7 +94,7 @@ describe('a task in Trash', () => {
     await waitForDocuments(member, 'tasks', [{ trashedAt: null }]);
   });
 
-  test('is deleted for good with its comments', async () => {
+  test('is deleted permanently with its comments', async () => {
     const [task] = await server.listDocuments(`users/${member.uid}/tasks`);
     await server.addDocument(member, 'comments', { taskId: task.id, body: 'Sent to Jon' });
 

@@ -117,7 +117,7 @@ test('a failed upload keeps the audio, and Retry sends it', async () => {
   await expectFileCount(0);
 });
 
-test('a note deleted for good before its upload takes its audio with it', async () => {
+test('a note deleted permanently before its upload takes its audio with it', async () => {
   jest.spyOn(app.device.audioFiles, 'upload').mockResolvedValue(500);
   await startSpeaking(app, 3);
   await app.pressLabel('Stop and save');

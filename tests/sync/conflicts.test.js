@@ -98,7 +98,7 @@ test('an over-limit draft that conflicts with the stored text keeps it as a conf
   expect(await workspace.listDocuments('conflictCopies')).toMatchObject([{ text: 'Elsewhere' }]);
 });
 
-describe('a task that another device deleted for good', () => {
+describe('a task that another device deleted permanently', () => {
   let app;
   beforeEach(async () => {
     app = await workspace.launchOffline();

@@ -33,7 +33,7 @@ export const restoreDocument = (collection, documentId) => (dispatch, getState) 
 
 const MAX_DELETES_PER_ENTRY = 100;
 
-/** Deletes `{ collection, id }` items for good. The server then deletes what belongs to them. */
+/** Deletes `{ collection, id }` items permanently. The server then deletes what belongs to them. */
 export const deleteTrashItems = (items) => (dispatch) => {
   const edits = items.map(({ collection, id }) => buildDeleteEdit(collection, id));
   for (let start = 0; start < edits.length; start += MAX_DELETES_PER_ENTRY) {

@@ -46,7 +46,7 @@ export function selectNewlyStoredRecording(state) {
   });
 }
 
-/** A recording whose note seems to have been deleted for good. */
+/** A recording whose note seems to have been deleted permanently. */
 export function selectDeletedRecording(state) {
   const isSynchronized =
     selectIsConnected(state) &&
