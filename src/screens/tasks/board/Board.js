@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -40,6 +40,9 @@ export function Board({ columns, onAdd }) {
   const scrollX = useSharedValue(0);
   const hasOpenedRef = useRef(false);
   const [menuTaskId, setMenuTaskId] = useState(null);
+  // The first render has only the cards of the column that the board opens on.
+  const hasRendered = useDeferredValue(true, false);
+  const isDeferred = (index) => !hasRendered && index !== getInitialIndex(columns);
 
   function handleDrop(taskId, { isDock, columnIndex, afterTaskId }) {
     const status = TASK_STATUSES[columnIndex];
@@ -103,6 +106,7 @@ export function Board({ columns, onAdd }) {
                 width={layout.columnWidth}
                 tasks={columns[index]}
                 isLoading={isLoading}
+                isDeferred={isDeferred(index)}
                 draggedTaskId={drag?.taskId}
                 dragColumns={dragValues.columns}
                 onScroll={refreshFrames}

@@ -40,6 +40,7 @@ export function BoardColumn({
   width,
   tasks,
   isLoading,
+  isDeferred,
   draggedTaskId,
   dragColumns,
   onScroll,
@@ -96,7 +97,7 @@ export function BoardColumn({
       </View>
       <List
         ref={listRef}
-        data={tasks}
+        data={isDeferred ? null : tasks}
         renderItem={({ item }) => (
           <BoardCard
             task={item}
@@ -105,7 +106,7 @@ export function BoardColumn({
             onMove={onMove}
           />
         )}
-        ListEmptyComponent={isLoading ? <Skeleton rowCount={3} /> : emptyContent}
+        ListEmptyComponent={isLoading || isDeferred ? <Skeleton rowCount={3} /> : emptyContent}
         onScroll={() => onScroll(columnIndex)}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.cards}
