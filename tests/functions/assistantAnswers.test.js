@@ -20,9 +20,12 @@ const listMessages = async () =>
   );
 
 describe('the built-in engine', () => {
-  test('says that there is nothing to search in an empty account', async () => {
-    expect((await marta.ask('How much is the deposit?')).notice).toBe('no_content');
-  });
+  test.each(['How much is the deposit?', 'What is due this week?', 'Summarize my last meeting'])(
+    'says that there is nothing to search in an empty account for "%s"',
+    async (text) => {
+      expect((await marta.ask(text)).notice).toBe('no_content');
+    },
+  );
 
   test('quotes the best sentence and cites its note', async () => {
     const note = await marta.addItem('notes', LEASE_NOTE);
@@ -188,6 +191,15 @@ describe('a summary', () => {
     expect((await marta.ask('Summarize my last recording')).citations).toMatchObject([
       { startS: 12 },
     ]);
+  });
+
+  test('of a recording does not repeat a sentence of its stored summary', async () => {
+    await marta.addItem('voiceNotes', {
+      title: 'Call',
+      segments: [{ startS: 12, endS: 15, text: 'They accept.' }],
+      summary: 'They accept.',
+    });
+    expect((await marta.ask('Summarize my last recording')).content).toBe('They accept.');
   });
 
   test('of a day lists its meetings with their agreements', async () => {

@@ -4,7 +4,7 @@ import { listPassages } from '../search/searchableKinds.js';
 
 const toPassage = (text) => ({ text });
 
-function describeActionItem(item, participants) {
+export function describeActionItem(item, participants) {
   const assignee = participants.find(({ id }) => id === item.assigneeId);
   return assignee?.name ? `${item.text} (${assignee.name})` : item.text;
 }

@@ -42,6 +42,15 @@ const MEETING_PATTERNS = [
   '(?:schedule|book|programa|convoca) (?:the|la|el) (.*)',
 ].map(createPattern);
 
+/** Requests to change an item, or to create one of a kind that has no confirm card. */
+const UNSUPPORTED_PATTERNS = [
+  `${CREATE_VERB} ${ARTICLE}${NEW}(?:note|project|event|script|nota|proyecto|evento|gui[oó]n)${WORD_END}`,
+  '(?:reschedule|postpone|delete|rename|aplaza|posp[oó]n|reprograma|borra|elimina|renombra) [^?]+$',
+  '(?:cancel|remove|cancela|quita) (?:the|my|el|la|mi) [^?]+$',
+  '(?:move|mueve) [^?]+ (?:to|al?|para) [^?]+$',
+  '(?:mark|marca) [^?]+ (?:as|como) (?:done|completed?|hech[ao]|completad[ao])',
+].map(createPattern);
+
 const TITLE_PREFIX_PATTERN =
   /^(?:to|for|about|that says|that|called|named|titled|para|de|que diga|que|titulada|llamada(?! (?:al?|con|de) ))(?: |$)/i;
 const DURATION_PATTERN =
@@ -117,3 +126,6 @@ export function readCommand(text, options) {
   const fields = obligationText && readTask(obligationText, options);
   return fields?.date ? { collection: 'tasks', fields } : null;
 }
+
+export const isUnsupportedCommand = (text) =>
+  UNSUPPORTED_PATTERNS.some((pattern) => pattern.test(text.normalize('NFC')));

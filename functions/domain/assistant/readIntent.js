@@ -1,4 +1,5 @@
-import { readCommand } from './readCommand.js';
+import { isUnsupportedCommand, readCommand } from './readCommand.js';
+import { readDetail } from './readDetail.js';
 import { readPeriod } from './readPeriod.js';
 import { createWordSet, STOP_WORDS } from './stopWords.js';
 import { listWords } from './terms.js';
@@ -110,6 +111,14 @@ function readSchedule(text, period, previousIntent) {
   };
 }
 
+/** Only a list of tasks takes a period. In any other question those words can be part of a title. */
+function readPeriodDetail(text, remainderText, period) {
+  const taskDetail = readDetail(remainderText.replace(/\b(?:this|esta|este) /, ''));
+  if (taskDetail?.field === 'tasks') return { ...taskDetail, period };
+  const detail = readDetail(text);
+  return detail && { ...detail, period: null };
+}
+
 /**
  * Classifies a member's message. `options` is that of `parseQuickAdd`, with the `previousIntent` of
  * the conversation if there is one. The result has a `type`:
@@ -119,7 +128,7 @@ function readSchedule(text, period, previousIntent) {
  *   `calendar` or `all`
  * - `summary`: `{ collection, period, isLatest, subject }` of the item to summarize
  * - `notice`: `{ notice }`, a fixed reply
- * - `question`: `{ isFollowUp }`
+ * - `question`: `{ isFollowUp, detail }`; `detail` is a `readDetail` result with a `period`, or null
  */
 export function readIntent(message, { previousIntent, ...options }) {
   const command = readCommand(message, options);
@@ -127,6 +136,7 @@ export function readIntent(message, { previousIntent, ...options }) {
 
   const text = listWords(message).join(' ');
   if (HELP_PATTERN.test(text)) return { type: 'notice', notice: 'help' };
+  if (isUnsupportedCommand(message)) return { type: 'notice', notice: 'unsupported_command' };
   if (THANKS_PATTERN.test(text)) return { type: 'notice', notice: 'thanks' };
 
   const { period, remainder } = readPeriod(message, options);
@@ -138,5 +148,11 @@ export function readIntent(message, { previousIntent, ...options }) {
     readSchedule(summary ? summary.subject : remainderText, period, previousIntent);
   if (schedule) return { ...schedule, isSummary: Boolean(summary) };
   const isFollowUp = CONTINUATION_PATTERN.test(text) || REFERENCE_PATTERN.test(text);
-  return summary ?? { type: 'question', isFollowUp };
+  return (
+    summary ?? {
+      type: 'question',
+      isFollowUp,
+      detail: readPeriodDetail(text, remainderText, period),
+    }
+  );
 }

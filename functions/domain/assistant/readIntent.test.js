@@ -114,9 +114,22 @@ test.each([
   'I need to know the price agreed for Friday',
   'What did I finish last week?',
   'Who was in the meeting?',
+  'Move date of the Lisbon office',
+  'Can we cancel the lease?',
   'What did we agree about the lease?',
 ])('"%s" is a question about content', (message) => {
   expect(readMessage(message).type).toBe('question');
+});
+
+test.each([
+  'Move call movers to Friday',
+  'Create a note about parking',
+  'Add an event dentist on Thursday at 5',
+  'Please cancel my meeting with Jon',
+  'Marca llamar al banco como hecha',
+  'Borra la nota Dudas',
+])('"%s" is a command that the assistant does not offer', (message) => {
+  expect(readMessage(message)).toEqual({ type: 'notice', notice: 'unsupported_command' });
 });
 
 test('any mix of known words has an intent', () => {

@@ -24,7 +24,11 @@ export function summarizeChunks(chunks, maxCount) {
     (section) => section !== 'agenda' || allSections.length === 1,
   );
   return sections.flatMap((section) => {
-    const sentences = chunks.flatMap((chunk) => (chunk.section === section ? chunk.sentences : []));
+    // The stored summary of a recording repeats sentences of its transcript.
+    const seenTexts = new Set();
+    const sentences = chunks
+      .flatMap((chunk) => (chunk.section === section ? chunk.sentences : []))
+      .filter(({ text }) => !seenTexts.has(text) && seenTexts.add(text));
     const bodySentences = sentences.filter(({ isHeading }) => !isHeading);
     return selectSentences(
       bodySentences.length > 0 ? bodySentences : sentences,

@@ -26,7 +26,8 @@ export const REMINDER_FIELDS = {
 export const CALENDAR_COLLECTIONS = {
   /**
    * An all-day event has dates in `startAt` and `endAt`, and any other has instants. `endAt` is
-   * exclusive. The server writes the events of a calendar source, with `sourceId` and `externalUid`.
+   * exclusive. The server writes the events of a calendar source, with `sourceId`, `externalUid`
+   * and `titleTerms`.
    */
   events: defineCollection({
     fields: {

@@ -5,7 +5,8 @@ import { buildDocument } from '../sync/syncedWrites.js';
 import { answerQuestion } from './answers/answerQuestion.js';
 import { answerSchedule } from './answers/answerSchedule.js';
 import { answerSummary } from './answers/answerSummary.js';
-import { createItemReader } from './items.js';
+import { getChunkCollection } from './indexing/references.js';
+import { createItemReader, queryReadable } from './items.js';
 import { getMessageCollection, loadHistory } from './messages.js';
 
 /**
@@ -22,6 +23,25 @@ const ANSWER_BUILDERS = {
 
 const EMPTY_ANSWER = { statements: [], citations: [], sourceItems: [], topicText: '' };
 
+/** The events of a calendar source have no chunks. */
+async function isWorkspaceEmpty(context, member) {
+  const queries = [
+    getChunkCollection(context, member.id),
+    queryReadable(context, member, 'events'),
+  ];
+  const snapshots = await Promise.all(queries.map((query) => query.select().limit(1).get()));
+  return snapshots.every(({ empty }) => empty);
+}
+
+async function answerRequest(context, request) {
+  const { intent, member } = request;
+  const answer = { ...EMPTY_ANSWER, ...(await ANSWER_BUILDERS[intent.type](context, request)) };
+  const hasNoResult = !['command', 'notice'].includes(intent.type) && answer.citations.length === 0;
+  return hasNoResult && (await isWorkspaceEmpty(context, member))
+    ? { ...EMPTY_ANSWER, notice: 'no_content' }
+    : answer;
+}
+
 /** Stores the member's message together with its reply. Devices receive both through sync. */
 export async function askAssistant(context, { data: { messageId, text, timeZone }, member }) {
   const messages = getMessageCollection(context, member);
@@ -34,7 +54,7 @@ export async function askAssistant(context, { data: { messageId, text, timeZone 
   const previousIntent = history.at(-1)?.intent;
   const intent = readIntent(text, { now, timeZone, locale: member.locale, previousIntent });
   const request = { member, reader, text, intent, history, localTime };
-  const answer = { ...EMPTY_ANSWER, ...(await ANSWER_BUILDERS[intent.type](context, request)) };
+  const answer = await answerRequest(context, request);
 
   const buildMessage = (fields, createdMs) =>
     buildDocument(context, 'chatMessages', { ...fields, createdAt: toInstant(createdMs) });

@@ -1,3 +1,4 @@
+import { listTerms } from '../../domain/assistant/terms.js';
 import { getCollectionPath } from '../../domain/collectionRegistry.js';
 import { deriveId } from '../../domain/deriveId.js';
 import {
@@ -23,9 +24,11 @@ async function readStoredEvents({ db }, { uid, sourceId }) {
 function writeChange(context, transaction, { uid, sourceId }, { type, documentId, fields }) {
   const documentKey = { uid, collection: 'events', documentId };
   const reference = getDocumentReference(context, documentKey);
-  if (type === 'delete') deleteSyncedDocument(context, transaction, documentKey);
-  else if (type === 'update') transaction.update(reference, buildUpdate(context, fields));
-  else transaction.set(reference, buildDocument(context, 'events', { ...fields, sourceId }));
+  if (type === 'delete') return deleteSyncedDocument(context, transaction, documentKey);
+  // The assistant finds these events by `titleTerms`, since they have no chunks.
+  const storedFields = { ...fields, titleTerms: listTerms(fields.title) };
+  if (type === 'update') transaction.update(reference, buildUpdate(context, storedFields));
+  else transaction.set(reference, buildDocument(context, 'events', { ...storedFields, sourceId }));
 }
 
 /** Makes the stored events of a source equal `events`. Stops if `job` loses its lease. */

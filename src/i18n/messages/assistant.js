@@ -35,12 +35,18 @@ export const assistantMessages = {
           'I couldn’t find what to summarize. Name a note, a meeting or a recording by its title.',
         help: 'Ask me about your notes, tasks, meetings and recordings, or for a summary. I can also propose a task or a meeting: try “Create task call supplier tomorrow”.',
         thanks: 'You’re welcome.',
+        no_action_items: 'You have no open action items in your recent meetings.',
+        unsupported_command:
+          'I can create tasks and meetings, but I can’t create anything else or change what you have. Use + on Home to add it, or open the item to change it.',
       },
       sections: {
         agenda: 'Agenda',
         minutes: 'Minutes',
         agreements: 'Agreements',
         actionItems: 'Action items',
+        location: 'Location',
+        attendees: 'Attendees',
+        signatures: 'Signed by',
       },
       schedule: {
         next: 'Coming up next',
@@ -133,12 +139,18 @@ export const assistantMessages = {
           'No he encontrado qué resumir. Dime el título de una nota, una reunión o una grabación.',
         help: 'Pregúntame por tus notas, tareas, reuniones y grabaciones, o pídeme un resumen. También puedo proponer una tarea o una reunión: prueba con «Crea la tarea llamar al proveedor mañana».',
         thanks: 'De nada.',
+        no_action_items: 'No tienes acciones pendientes en tus últimas reuniones.',
+        unsupported_command:
+          'Puedo crear tareas y reuniones, pero no otras cosas, ni cambiar lo que ya tienes. Usa + en Inicio para añadirlo, o abre el elemento para cambiarlo.',
       },
       sections: {
         agenda: 'Orden del día',
         minutes: 'Acta',
         agreements: 'Acuerdos',
         actionItems: 'Acciones',
+        location: 'Lugar',
+        attendees: 'Asistentes',
+        signatures: 'Firmada por',
       },
       schedule: {
         next: 'Lo próximo',

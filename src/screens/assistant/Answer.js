@@ -10,7 +10,15 @@ import { CitationList } from './CitationList';
 import { getCitationTitle, useOpenCitation } from './citations';
 
 const NO_BREAK_SPACE = '\u00a0';
-const LABELLED_SECTIONS = ['agenda', 'minutes', 'agreements', 'actionItems'];
+const LABELLED_SECTIONS = [
+  'agenda',
+  'minutes',
+  'agreements',
+  'actionItems',
+  'location',
+  'attendees',
+  'signatures',
+];
 
 /** A shortcut to the source. The row below the answer is its full-size target. */
 function CitationMark({ citation, index }) {
@@ -74,7 +82,8 @@ function ScheduleHeading({ schedule: { period, counts, hasMore }, intent, shownC
   }
 
   function getSummary() {
-    const emptyKey = intent.subject || intent.priorities ? 'filtered' : intent.scope;
+    const emptyKey =
+      intent.subject || intent.priorities || intent.detail ? 'filtered' : intent.scope;
     if (totalCount === 0) return t(`assistant.schedule.empty.${emptyKey}`);
     const parts = countEntries.map(([name, count]) =>
       t(`assistant.schedule.counts.${name}`, { count }),

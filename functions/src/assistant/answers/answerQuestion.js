@@ -4,6 +4,8 @@ import { listQuotes, quoteSentences } from '../../../domain/assistant/quoteSente
 import { listQueryTerms } from '../../../domain/assistant/rankChunks.js';
 import { getItemKey, keepFirstOfEachItem } from '../items.js';
 import { retrieveChunks } from '../retrieval/retrieveChunks.js';
+import { answerItemDetail, answerOwnActionItems } from './answerDetail.js';
+import { answerNamedTasks } from './answerSchedule.js';
 import { buildAnswer } from './buildAnswer.js';
 
 const MAX_MODEL_SOURCE_COUNT = 6;
@@ -31,6 +33,10 @@ function citeNearMatches(chunks, localTime) {
 /** Answers a question about the member's content. */
 export async function answerQuestion(context, request) {
   const { text, intent, history, localTime } = request;
+  if (intent.detail?.field === 'ownActionItems') return answerOwnActionItems(context, request);
+  const taskAnswer = intent.detail?.field === 'tasks' && (await answerNamedTasks(context, request));
+  if (taskAnswer) return taskAnswer;
+
   const previousTurn = history.at(-1);
   const termCount = listQueryTerms(text).filter(({ isFraming }) => !isFraming).length;
   const isFollowUp = previousTurn && (intent.isFollowUp || termCount <= MAX_ELLIPTICAL_TERM_COUNT);
@@ -38,12 +44,14 @@ export async function answerQuestion(context, request) {
   // "Tell me more" has no terms of its own.
   const continuesTopic = isFollowUp && termCount === 0;
 
-  const { chunks, terms, isIndexEmpty } = await retrieveChunks(context, {
+  const { chunks, terms } = await retrieveChunks(context, {
     ...request,
     text: continuesTopic ? `${topic.text} ${text}` : text,
     topic,
   });
-  if (isIndexEmpty) return { notice: 'no_content' };
+  const isItemDetail = intent.detail && intent.detail.field !== 'tasks';
+  const detailAnswer = isItemDetail && (await answerItemDetail(context, request, chunks));
+  if (detailAnswer) return { ...detailAnswer, topicText: intent.detail.subject };
 
   const modelSources = chunks.slice(0, MAX_MODEL_SOURCE_COUNT).map((chunk) => ({
     ...chunk,

@@ -2,12 +2,20 @@ import { buildCitation } from '../../../domain/assistant/citations.js';
 import { createWindow } from '../../../domain/calendar/occurrences.js';
 import { addDays, isDateOnly, toInstant, toLocalDateTime } from '../../../domain/dates.js';
 import { listAgreements } from '../../../domain/meetings/entries.js';
-import { hasSubject, listCalendar, listTasks, listUndatedTasks } from './listSchedule.js';
+import {
+  hasSubject,
+  listCalendar,
+  listNamedTasks,
+  listTasks,
+  listUndatedTasks,
+} from './listSchedule.js';
 
 const MAX_ENTRY_COUNT = 30;
 const MAX_AGREEMENT_COUNT = 5;
 const DEFAULT_DAY_COUNT = 7;
 const NEXT_ITEM_DAY_COUNT = 90;
+
+const holdsDate = ({ startDate, endDate }, date) => startDate <= date && date < endDate;
 
 /** A question about tasks alone needs no period: it is then about all the open ones. */
 function resolvePeriod({ period, scope, isNextOnly }, today) {
@@ -27,7 +35,7 @@ async function loadTaskLists(context, request, period) {
   if (!period)
     return Promise.all([listTasks(context, request, {}), listUndatedTasks(context, request)]);
   // What is overdue is still due in a period that holds today.
-  if (intent.isNextOnly || period.startDate > today || period.endDate <= today) {
+  if (intent.isNextOnly || !holdsDate(period, today)) {
     return [await listTasks(context, request, period)];
   }
   return Promise.all([loadOverdue(), listTasks(context, request, { ...period, startDate: today })]);
@@ -72,11 +80,8 @@ function listAgreementStatements(entries) {
     .slice(0, MAX_AGREEMENT_COUNT);
 }
 
-/** Answers from the member's tasks, meetings and events. No model takes part, so no date is invented. */
-export async function answerSchedule(context, request) {
-  const { intent, localTime } = request;
-  const period = resolvePeriod(intent, localTime.today);
-  const lists = await loadLists(context, request, period);
+/** `lists` holds `[collection, { documents, hasMore }]` pairs. */
+function buildScheduleAnswer(context, { intent, localTime }, period, lists) {
   const allEntries = lists
     .flatMap(([collection, { documents }]) =>
       documents
@@ -111,4 +116,24 @@ export async function answerSchedule(context, request) {
       id: shownEntries[index].document.id,
     })),
   };
+}
+
+/** Answers from the member's tasks, meetings and events. No model takes part, so no date is invented. */
+export async function answerSchedule(context, request) {
+  const period = resolvePeriod(request.intent, request.localTime.today);
+  return buildScheduleAnswer(context, request, period, await loadLists(context, request, period));
+}
+
+/** Resolves to the open tasks of the project or tag in `intent.detail`, or to null if there is neither. */
+export async function answerNamedTasks(context, request) {
+  const { today, timeZone } = request.localTime;
+  const { subject, period } = request.intent.detail;
+  const list = await listNamedTasks(context, request, subject);
+  if (!list) return null;
+  function isDueInPeriod({ dueAt }) {
+    const date = dueAt && toLocalDateTime(dueAt, timeZone).date;
+    return date && date < period.endDate && (date >= period.startDate || holdsDate(period, today));
+  }
+  const documents = period ? list.documents.filter(isDueInPeriod) : list.documents;
+  return buildScheduleAnswer(context, request, period, [['tasks', { ...list, documents }]]);
 }

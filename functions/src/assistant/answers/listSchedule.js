@@ -1,5 +1,6 @@
 /** Reads what a member has in a `createWindow` result, from the items themselves. */
-import { listTerms } from '../../../domain/assistant/terms.js';
+import { listNameWords } from '../../../domain/assistant/readDetail.js';
+import { listTerms, listWords } from '../../../domain/assistant/terms.js';
 import { listEventOccurrences, overlapsWindow } from '../../../domain/calendar/occurrences.js';
 import { addDays, toLocalDateTime } from '../../../domain/dates.js';
 import { findAttendee, listParticipants } from '../../../domain/meetings/participants.js';
@@ -11,6 +12,8 @@ const TASK_READ_LIMIT = 50;
 const MEETING_READ_LIMIT = 40;
 const EVENT_READ_LIMIT = 70;
 const SERIES_READ_LIMIT = 60;
+const NAMED_EVENT_READ_LIMIT = 30;
+const PROJECT_READ_LIMIT = 60;
 
 const OPEN_STATUSES = TASK_STATUSES.filter((status) => status !== 'done');
 
@@ -60,18 +63,61 @@ export function listUndatedTasks(context, { member, reader }) {
   return reader.listItems('tasks', query, TASK_READ_LIMIT);
 }
 
+/** Resolves to the open tasks of the project or tag called `name`, or to null if there is neither. */
+export async function listNamedTasks(context, { member, reader }, name) {
+  const openTasks = queryReadable(context, member, 'tasks').where('status', 'in', OPEN_STATUSES);
+  const projects = await reader.listItems(
+    'projects',
+    queryReadable(context, member, 'projects'),
+    PROJECT_READ_LIMIT,
+  );
+  const project = projects.documents.find(
+    (candidate) => listNameWords(listWords(candidate.name)).join(' ') === name,
+  );
+  if (project)
+    return reader.listItems(
+      'tasks',
+      openTasks.where('projectId', '==', project.id),
+      TASK_READ_LIMIT,
+    );
+  // Firestore compares tags by case.
+  const spellings = [name, name[0].toUpperCase() + name.slice(1), name.toUpperCase()];
+  const query = openTasks.where('tags', 'array-contains-any', [...new Set(spellings)]);
+  const taggedTasks = await reader.listItems('tasks', query, TASK_READ_LIMIT);
+  return taggedTasks.documents.length > 0 ? taggedTasks : null;
+}
+
+async function listHiddenSourceIds(context, member) {
+  const { docs } = await queryReadable(context, member, 'calendarSources')
+    .where('isVisible', '==', false)
+    .select()
+    .get();
+  return docs.map(({ id }) => id);
+}
+
+/** Resolves to the next events of visible calendar sources whose title has the longest of `terms`. */
+export async function listSourceEventsByTerm(context, { member, reader, localTime }, terms) {
+  const [term] = [...terms].sort((first, second) => second.length - first.length);
+  if (!term) return [];
+  const query = queryReadable(context, member, 'events')
+    .where('titleTerms', 'array-contains', term)
+    .where('endAt', '>=', addDays(localTime.today, -1))
+    .orderBy('endAt');
+  const [{ documents }, hiddenIds] = await Promise.all([
+    reader.listItems('events', query, NAMED_EVENT_READ_LIMIT),
+    listHiddenSourceIds(context, member),
+  ]);
+  return documents.filter((event) => !hiddenIds.includes(event.sourceId));
+}
+
 /** Resolves to one document per occurrence, without the events of hidden calendar sources. */
 async function listOccurrences(context, { member, reader }, window) {
   const events = queryReadable(context, member, 'events');
-  const [nearby, series, hiddenSources] = await Promise.all([
+  const [nearby, series, hiddenIds] = await Promise.all([
     reader.listItems('events', queryNearWindow(events, window), EVENT_READ_LIMIT),
     reader.listItems('events', events.where('recurrenceRule', '>', ''), SERIES_READ_LIMIT),
-    queryReadable(context, member, 'calendarSources')
-      .where('isVisible', '==', false)
-      .select()
-      .get(),
+    listHiddenSourceIds(context, member),
   ]);
-  const hiddenIds = hiddenSources.docs.map(({ id }) => id);
   const documents = [
     ...nearby.documents.filter((event) => !event.recurrenceRule),
     ...series.documents,

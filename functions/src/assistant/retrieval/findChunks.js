@@ -35,7 +35,7 @@ const fetchChunks = async (query) => (await query.select(...CHUNK_FIELDS).get())
 const countMatches = async (query) => (await query.count().get()).data().count;
 const buildTermFilter = (term) => Filter.where(new FieldPath('terms', term), '==', true);
 
-/** Resolves to `{ chunkCount, terms, chunks }`, where `terms` are `queryTerms` with their weights. */
+/** Resolves to `{ terms, chunks }`, where `terms` are `queryTerms` with their weights. */
 export async function findLexicalChunks(context, uid, queryTerms) {
   const collection = getChunkCollection(context, uid);
   const [chunkCount, ...termCounts] = await Promise.all([
@@ -55,7 +55,7 @@ export async function findLexicalChunks(context, uid, queryTerms) {
       },
     ),
   );
-  return { chunkCount, terms: weighTerms(terms, chunkCount), chunks: chunkLists.flat() };
+  return { terms: weighTerms(terms, chunkCount), chunks: chunkLists.flat() };
 }
 
 export async function findItemChunks(context, uid, itemKeys) {

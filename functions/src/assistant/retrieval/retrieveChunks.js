@@ -37,7 +37,7 @@ function getContextFactor(chunk, topic) {
 }
 
 /**
- * Resolves to `{ chunks, terms, isIndexEmpty }`: the best available chunks of `member` for `text`,
+ * Resolves to `{ chunks, terms }`: the best available chunks of `member` for `text`,
  * and its weighted terms. A follow-up passes the `topic` of the conversation, `{ text, itemKeys }`.
  * `adjustScore(chunk, terms)` is an optional factor of a chunk's score.
  */
@@ -50,7 +50,7 @@ export async function retrieveChunks(
     findSemanticChunks(context, member.id, text),
     findItemChunks(context, member.id, topic.itemKeys),
   ]);
-  const { terms, chunkCount } = lexical;
+  const { terms } = lexical;
   const candidates = new Map(
     [...topicChunks, ...lexical.chunks, ...semanticChunks].map((chunk) => [chunk.id, chunk]),
   );
@@ -64,5 +64,5 @@ export async function retrieveChunks(
     await attachDocuments(reader, rankedChunks.slice(0, MAX_RESULT_COUNT)),
     ({ document, section }) => (isSignedSection(document, section) ? SIGNED_BOOST : 1),
   );
-  return { chunks, terms, isIndexEmpty: chunkCount === 0 };
+  return { chunks, terms };
 }
