@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { addTask } from '../support/app/board';
 import { launchSignedIn, server } from '../support/app/launchApp';
+import { addDraft, createColleagues } from '../support/app/meetings';
 
 async function openSearch() {
   const member = await server.createMember();
@@ -86,4 +87,15 @@ test('search works after a restart with no connection', async () => {
   await app.fillField('Search everything', '"de salida"');
 
   expect(await app.findByText('Draft the terms')).toBeTruthy();
+});
+
+test('a meeting is found by the name of a person in it', async () => {
+  const [marta, jon] = await createColleagues(['Marta Ruiz', 'Jon Larrea']);
+  await addDraft(marta, { people: [jon] });
+  const app = await launchSignedIn(marta);
+  await app.pressLabel('Search');
+
+  await app.fillField('Search everything', 'larrea');
+
+  expect(await app.findByText('Meetings 1')).toBeTruthy();
 });

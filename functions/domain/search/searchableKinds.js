@@ -1,4 +1,5 @@
 import { listActionItems, listAgreements } from '../meetings/entries.js';
+import { listParticipants } from '../meetings/participants.js';
 import { listSegments } from '../voice/transcript.js';
 
 const IMAGE_PATTERN = /!\[[^[\]\n]*\]\([^()\s]*\)/g;
@@ -38,6 +39,9 @@ export const SEARCHABLE_KINDS = {
         meeting.minutesMd,
         [...listAgreements(meeting), ...listActionItems(meeting)].map((entry) => entry.text),
         meeting.location,
+        listParticipants(meeting)
+          .flatMap(({ name, email }) => name ?? email ?? [])
+          .join(', '),
       ),
   },
   voiceNotes: {
