@@ -15,7 +15,7 @@ import { Text } from './Text';
 const VISIBLE_MS = 6000;
 const TAB_BAR_CLEARANCE = 48;
 
-function ToastView({ message, undoEdits }) {
+function ToastView({ messageKey, values, undoEdits }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { colors } = useTheme();
@@ -28,7 +28,7 @@ function ToastView({ message, undoEdits }) {
   return (
     <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
       <Text color="inverseOnSurface" style={styles.message}>
-        {message}
+        {t(messageKey, values)}
       </Text>
       {undoEdits ? (
         <LinkButton label={t('common.undo')} color="inversePrimary" onPress={handleUndo} />
@@ -47,10 +47,9 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const latestToast = useSelector(selectLatestToast);
 
-  const presentToast = useEffectEvent(({ messageKey, values, undoEdits }) => {
-    const message = t(messageKey, values);
-    Toast.show({ props: { message, undoEdits } });
-    AccessibilityInfo.announceForAccessibility(message);
+  const presentToast = useEffectEvent((toast) => {
+    Toast.show({ props: toast });
+    AccessibilityInfo.announceForAccessibility(t(toast.messageKey, toast.values));
   });
   useEffect(() => {
     if (latestToast) presentToast(latestToast);

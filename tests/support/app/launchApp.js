@@ -64,14 +64,19 @@ export function launchApp(device = createPhone()) {
   return app;
 }
 
-/** Launches the app and signs `member` in by password, through the screens. */
-export async function launchSignedIn(member, device) {
-  const app = launchApp(device);
+/** Submits the password of `member` from the Welcome screen, in English. */
+export async function submitPassword(app, member) {
   await app.fillField('Work email', member.email);
   await app.pressText('Password');
   await app.findByText('Enter your password');
   await app.fillField('Password', TEST_PASSWORD);
   await app.pressText('Sign in');
+}
+
+/** Launches the app and signs `member` in by password, through the screens. */
+export async function launchSignedIn(member, device) {
+  const app = launchApp(device);
+  await submitPassword(app, member);
   await app.findByText(member.locale === 'es' ? 'Más' : 'More');
   return app;
 }
