@@ -81,6 +81,7 @@ async function addItems(member) {
       segments: [{ startS: 0, endS: 5, text: SAMPLE_TEXT }],
       summary: SAMPLE_TEXT,
       summarySource: 'key_sentences',
+      proposals: [],
     }),
   };
 }
