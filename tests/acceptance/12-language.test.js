@@ -1,5 +1,8 @@
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
+import { COLLECTION_REGISTRY } from '../../functions/domain/collectionRegistry';
 import { i18n } from '../../src/i18n';
+import { selectIsLoading } from '../../src/store/sync/syncSlice';
 import { addTask } from '../support/app/board';
 import { launchApp, launchSignedIn, server, submitPassword } from '../support/app/launchApp';
 import { listEnglishTexts, SAMPLE_TEXT } from '../support/app/listEnglishTexts';
@@ -55,6 +58,14 @@ function listPlaceholderTexts(app) {
   return listEnglishTexts(app.UNSAFE_root).filter((text) => placeholderTexts.includes(text));
 }
 
+/** An editor reads its item once, when it opens. */
+function waitForFirstSync(app) {
+  const { store } = app.UNSAFE_getByType(Provider).props;
+  const collections = Object.keys(COLLECTION_REGISTRY).filter((name) => name !== 'profile');
+  const isLoading = (collection) => selectIsLoading(store.getState(), collection);
+  return waitFor(() => expect(collections.filter(isLoading)).toEqual([]));
+}
+
 /** Stores one item of each kind, and returns their IDs under the names of the route params. */
 async function addItems(member) {
   const addDocument = (collection, fields) => server.addDocument(member, collection, fields);
@@ -107,6 +118,7 @@ test('switching to Spanish in Settings changes every screen of a member without 
   const member = await server.createMember({ role: 'admin', displayName: SAMPLE_TEXT });
   const itemIds = await addItems(member);
   const app = await launchSignedIn(member);
+  await waitForFirstSync(app);
   for (const tab of ['Tasks', 'Calendar', 'Notes', 'Meetings', 'More']) await app.openTab(tab);
   pushRoutes(app, 'Projects', [['Board', itemIds], ['ArchivedProjects']]);
   pushRoutes(
