@@ -20,6 +20,7 @@ export function ListRow({
   color,
   titleVariant = 'labelLarge',
   titleLineCount = 2,
+  subtitleLineCount = 2,
   titleStyle,
   onPress,
   ...props
@@ -48,7 +49,7 @@ export function ListRow({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={2}>
+            <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={subtitleLineCount}>
               {subtitle}
             </Text>
           ) : null}
@@ -112,5 +113,5 @@ const styles = StyleSheet.create({
     columnGap: 6,
     rowGap: SPACE.xs,
   },
-  valueText: { flexShrink: 1, textAlign: 'right' },
+  valueText: { flexShrink: 1, paddingVertical: SPACE.xs, textAlign: 'right' },
 });

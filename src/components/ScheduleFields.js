@@ -98,6 +98,6 @@ export function ScheduleFields({ schedule, onChange, children }) {
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, textAlign: 'right' },
+  value: { flex: 1, paddingVertical: SPACE.xs, textAlign: 'right' },
   error: { margin: SPACE.sm },
 });

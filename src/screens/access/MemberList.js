@@ -40,6 +40,7 @@ export function MemberList({ items }) {
     leading: <Avatar name={getMemberName(member)} />,
     title: getMemberName(member),
     subtitle: member.displayName && member.email,
+    subtitleLineCount: 1,
     trailing: renderBadge(t, member),
     actionNames: listActionNames(member, adminUid),
   });

@@ -57,6 +57,7 @@ export function ExportRow() {
         icon="tray-arrow-down"
         title={t('dataExport.title')}
         subtitle={subtitle}
+        subtitleLineCount={3}
         aria-live="polite"
         trailing={isBuilding ? <ActivityIndicator color={colors.primary} /> : null}
         hasChevron={!isBuilding}

@@ -14,6 +14,7 @@ export function PersonRow({ person, detail, ...props }) {
       leading={<Avatar name={name} />}
       title={name}
       subtitle={detail ?? (name === person.email ? null : person.email)}
+      subtitleLineCount={detail ? undefined : 1}
     />
   );
 }

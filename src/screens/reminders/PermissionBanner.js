@@ -29,6 +29,7 @@ export function PermissionBanner() {
         leading={<IconTile icon="bell-off-outline" tone="warning" />}
         title={t('reminders.blockedTitle')}
         subtitle={t('reminders.blockedMessage')}
+        subtitleLineCount={0}
       />
       <View style={styles.actions}>
         <Button

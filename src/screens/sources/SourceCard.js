@@ -45,6 +45,7 @@ export function SourceCard({ source }) {
         leading={<ColorDot color={source.color} />}
         title={source.name}
         subtitle={`${t(`sources.${kind}.name`)} · ${statusLabel}`}
+        subtitleLineCount={3}
         value={source.isVisible}
         onChange={(isVisible) => dispatch(updateSource(source.id, { isVisible }))}
         endControl={

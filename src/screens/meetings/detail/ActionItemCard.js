@@ -93,13 +93,14 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.sm,
+    flexWrap: 'wrap',
+    columnGap: SPACE.sm,
     minHeight: MIN_TOUCH_SIZE,
     marginTop: -SPACE.lg,
     paddingLeft: 64,
     paddingRight: SPACE.lg,
   },
-  details: { flex: 1 },
+  details: { flexGrow: 1, paddingVertical: SPACE.md },
   taskLink: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   error: { margin: SPACE.sm },
 });

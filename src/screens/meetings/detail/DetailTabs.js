@@ -42,7 +42,11 @@ export function DetailTabs({ tabs, selectedTab, onSelect }) {
             }
             style={[styles.tab, isSelected && { borderColor: colors.primary }]}
           >
-            <Text variant="labelLarge" color={isSelected ? 'primary' : 'onSurfaceVariant'}>
+            <Text
+              variant="labelLarge"
+              color={isSelected ? 'primary' : 'onSurfaceVariant'}
+              style={styles.label}
+            >
               {t(`meetings.tabs.${tab}`)}
             </Text>
           </Touchable>
@@ -57,9 +61,10 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: SPACE.sm,
+    gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
   },
+  label: { fontSize: 14 },
   tab: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

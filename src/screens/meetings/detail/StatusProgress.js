@@ -35,6 +35,7 @@ export function StatusProgress({ meeting, status }) {
             color={index === currentIndex ? 'primary' : 'onSurfaceVariant'}
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1}
           >
             {getLabel(step)}
           </Text>
