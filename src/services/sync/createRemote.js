@@ -22,6 +22,12 @@ import { decodeSnapshot, getReference } from './firestoreDocuments';
 const PAGE_SIZE = 300;
 const HOME_QUERY_LIMIT = 50;
 
+/**
+ * The Firestore clients whose network is disabled. On any other client, `enableNetwork` can open a
+ * second listen stream beside the first, after which no listener recovers until the app restarts.
+ */
+const offlineClients = new WeakSet();
+
 /** The sync engine's whole use of Firebase. */
 export function createRemote({ firestore, callFunction, uid }) {
   const connection = { firestore, uid };
@@ -46,8 +52,12 @@ export function createRemote({ firestore, callFunction, uid }) {
     snapshots.map((snapshot) => decodeSnapshot(collection, snapshot));
 
   return {
-    setNetworkEnabled: (isEnabled) =>
-      isEnabled ? enableNetwork(firestore) : disableNetwork(firestore),
+    setNetworkEnabled(isEnabled) {
+      if (!isEnabled) {
+        offlineClients.add(firestore);
+        disableNetwork(firestore);
+      } else if (offlineClients.delete(firestore)) enableNetwork(firestore);
+    },
 
     fetchServerTime: async () => (await callFunction('getServerTime')).now,
 
