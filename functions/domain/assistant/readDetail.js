@@ -1,4 +1,5 @@
-import { createWordSet, STOP_WORDS } from './stopWords.js';
+import { createWordSet } from '../text/createWordSet.js';
+import { STOP_WORDS } from './stopWords.js';
 
 const CALENDAR_NOUNS = createWordSet('meeting event appointment reunion evento cita');
 

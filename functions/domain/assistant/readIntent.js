@@ -1,8 +1,9 @@
+import { createWordSet } from '../text/createWordSet.js';
+import { listWords } from '../text/listWords.js';
 import { isUnsupportedCommand, readCommand } from './readCommand.js';
 import { readDetail } from './readDetail.js';
 import { readPeriod } from './readPeriod.js';
-import { createWordSet, STOP_WORDS } from './stopWords.js';
-import { listWords } from './terms.js';
+import { STOP_WORDS } from './stopWords.js';
 
 const TASK_WORDS = createWordSet(`task tasks due deadline deadlines overdue pending tarea tareas
   vence vencen vencia vencio vencimiento vencimientos entregar entregas pendiente pendientes vencida

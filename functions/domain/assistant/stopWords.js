@@ -1,4 +1,4 @@
-export const createWordSet = (words) => new Set(words.trim().split(/\s+/));
+import { createWordSet } from '../text/createWordSet.js';
 
 /** Folded English and Spanish function words. One that is a noun in the other language is absent. */
 export const STOP_WORDS = createWordSet(`

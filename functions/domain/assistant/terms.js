@@ -1,8 +1,7 @@
 import { newStemmer } from 'snowball-stemmers';
-import { foldText } from '../search/foldText.js';
+import { listWords } from '../text/listWords.js';
 import { STOP_WORDS } from './stopWords.js';
 
-const WORD_PATTERN = /[\p{L}\p{N}\p{M}]+/gu;
 const MAX_WORD_LENGTH = 40;
 const MIN_SECOND_STEM_LENGTH = 4;
 const MAX_CACHE_SIZE = 50_000;
@@ -39,9 +38,6 @@ export function toTerm(word) {
   }
   return termsByWord.get(word);
 }
-
-/** Returns the folded words of `text`, in order. */
-export const listWords = (text) => foldText(text).match(WORD_PATTERN) ?? [];
 
 export const listContentWords = (text) =>
   listWords(text).filter((word) => word.length <= MAX_WORD_LENGTH && !STOP_WORDS.has(word));

@@ -1,6 +1,5 @@
 /** Spanish and English words by token key. Synonyms are joined by `|`. */
-
-const createWordSet = (words) => new Set(words.trim().split(/\s+/));
+import { createWordSet } from '../text/createWordSet.js';
 
 /** Maps each word of each list to its index in that list plus `firstValue`. */
 function indexWords(firstValue, ...wordLists) {

@@ -1,5 +1,6 @@
 import { eng, spa } from 'stopword';
 import { sumBy } from '../sums.js';
+import { listWords } from './listWords.js';
 import { splitSentences } from './splitSentences.js';
 
 /** Inflections of a word mostly share this many leading letters, in both languages. */
@@ -9,13 +10,6 @@ const SPOKEN_FILLERS = `
   yeah yes okay right well just really know mean think going gonna thanks thank hello morning
   everyone not will there bueno vale pues entonces claro venga hola gracias buenos dias vamos
   este esta esto eso muy hay pero como tambien todos`;
-
-const listWords = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .match(/[\p{L}\p{N}]+/gu) ?? [];
 
 const STOP_WORDS = new Set(listWords([...eng, ...spa, SPOKEN_FILLERS].join(' ')));
 

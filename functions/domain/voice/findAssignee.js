@@ -1,6 +1,4 @@
-import { foldText } from '../search/foldText.js';
-
-const listWords = (text) => foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+import { listWords } from '../text/listWords.js';
 
 /**
  * Returns the participant whose name opens the action item `text`, or null. A first name counts

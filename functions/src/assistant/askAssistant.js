@@ -1,12 +1,13 @@
 import { getReplyId } from '../../domain/assistant/collections.js';
 import { readIntent } from '../../domain/assistant/readIntent.js';
 import { toInstant, toLocalDateTime } from '../../domain/dates.js';
+import { queryReadable } from '../sync/queryReadable.js';
 import { buildDocument } from '../sync/syncedWrites.js';
 import { answerQuestion } from './answers/answerQuestion.js';
 import { answerSchedule } from './answers/answerSchedule.js';
 import { answerSummary } from './answers/answerSummary.js';
 import { getChunkCollection } from './indexing/references.js';
-import { createItemReader, queryReadable } from './items.js';
+import { createItemReader } from './items.js';
 import { getMessageCollection, loadHistory } from './messages.js';
 
 /**

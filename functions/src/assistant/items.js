@@ -1,6 +1,7 @@
 /** Reads the items behind chunks and citations. These reads decide what a member may be shown. */
-import { COLLECTION_REGISTRY, getCollectionPath } from '../../domain/collectionRegistry.js';
+import { COLLECTION_REGISTRY } from '../../domain/collectionRegistry.js';
 import { SEARCHABLE_KINDS } from '../../domain/search/searchableKinds.js';
+import { queryReadable } from '../sync/queryReadable.js';
 import { getDocumentReference } from '../sync/syncedWrites.js';
 
 export const getItemKey = ({ collection, id }) => `${collection}_${id}`;
@@ -15,15 +16,6 @@ export const toDocument = (collection, snapshot) => ({
   ...snapshot.data(),
   id: snapshot.id,
 });
-
-/** Returns the query of the documents in `collection` that the rules let `member` read. */
-export function queryReadable({ db }, member, collection) {
-  const filters = COLLECTION_REGISTRY[collection].getFilters?.(member) ?? [];
-  return filters.reduce(
-    (query, filter) => query.where(...filter),
-    db.collection(getCollectionPath(collection, member.id)),
-  );
-}
 
 const isAvailableMeeting = (meeting, member) =>
   meeting.orgId === member.orgId &&

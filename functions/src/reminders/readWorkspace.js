@@ -1,21 +1,18 @@
-import { COLLECTION_REGISTRY, getCollectionPath } from '../../domain/collectionRegistry.js';
+import { COLLECTION_REGISTRY } from '../../domain/collectionRegistry.js';
 import { getStartDateRange } from '../../domain/reminders/listReminders.js';
 import { getDefaultReminders } from '../../domain/reminders/preferences.js';
 import { INBOX_PROJECT_ID } from '../../domain/tasks/collections.js';
+import { queryReadable } from '../sync/queryReadable.js';
 
 /** Returns the input of `listReminders` for the email reminders of `member` in `range`. */
-export async function readWorkspace({ db }, member, range) {
+export async function readWorkspace(context, member, range) {
   const { startDate, endDate } = getStartDateRange(range);
   const filterByRange = (field) => (query) =>
     query.where(field, '>=', startDate).where(field, '<', endDate);
 
   async function readDocuments(collection, refineQuery = (query) => query) {
-    const { defaults, getFilters } = COLLECTION_REGISTRY[collection];
-    const query = (getFilters?.(member) ?? []).reduce(
-      (filteredQuery, filter) => filteredQuery.where(...filter),
-      db.collection(getCollectionPath(collection, member.id)),
-    );
-    const { docs } = await refineQuery(query).get();
+    const { defaults } = COLLECTION_REGISTRY[collection];
+    const { docs } = await refineQuery(queryReadable(context, member, collection)).get();
     return docs
       .map((snapshot) => ({ ...defaults, ...snapshot.data(), id: snapshot.id }))
       .filter(({ trashedAt }) => !trashedAt);

@@ -2,13 +2,15 @@
 import { buildCitation, buildCitedAnswer } from '../../../domain/assistant/citations.js';
 import { describeActionItem } from '../../../domain/assistant/listSections.js';
 import { listNameWords } from '../../../domain/assistant/readDetail.js';
-import { listTerms, listWords } from '../../../domain/assistant/terms.js';
+import { listTerms } from '../../../domain/assistant/terms.js';
 import { createWindow } from '../../../domain/calendar/occurrences.js';
 import { addDays, toLocalDateTime } from '../../../domain/dates.js';
 import { getActionItemTaskId } from '../../../domain/meetings/actionItemTasks.js';
 import { listActionItems, listAgreements } from '../../../domain/meetings/entries.js';
 import { listAttendees, listParticipants } from '../../../domain/meetings/participants.js';
-import { keepFirstOfEachItem, queryReadable } from '../items.js';
+import { listWords } from '../../../domain/text/listWords.js';
+import { queryReadable } from '../../sync/queryReadable.js';
+import { keepFirstOfEachItem } from '../items.js';
 import { listMeetings, listSourceEventsByTerm } from './listSchedule.js';
 
 const UPCOMING_DAY_COUNT = 366;

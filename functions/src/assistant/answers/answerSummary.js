@@ -3,7 +3,7 @@ import { scoreText } from '../../../domain/assistant/rankChunks.js';
 import { summarizeChunks } from '../../../domain/assistant/summarizeChunks.js';
 import { createWindow } from '../../../domain/calendar/occurrences.js';
 import { toInstant } from '../../../domain/dates.js';
-import { queryReadable } from '../items.js';
+import { queryReadable } from '../../sync/queryReadable.js';
 import { retrieveChunks } from '../retrieval/retrieveChunks.js';
 import { buildAnswer } from './buildAnswer.js';
 import { hasSubject, listMeetings } from './listSchedule.js';

@@ -1,12 +1,13 @@
 /** Reads what a member has in a `createWindow` result, from the items themselves. */
 import { listNameWords } from '../../../domain/assistant/readDetail.js';
-import { listTerms, listWords } from '../../../domain/assistant/terms.js';
+import { listTerms } from '../../../domain/assistant/terms.js';
 import { listEventOccurrences, overlapsWindow } from '../../../domain/calendar/occurrences.js';
 import { addDays, toLocalDateTime } from '../../../domain/dates.js';
 import { findAttendee, listParticipants } from '../../../domain/meetings/participants.js';
 import { getSourceEventKey } from '../../../domain/meetings/sourceEvents.js';
 import { TASK_STATUSES } from '../../../domain/tasks/collections.js';
-import { queryReadable } from '../items.js';
+import { listWords } from '../../../domain/text/listWords.js';
+import { queryReadable } from '../../sync/queryReadable.js';
 
 const TASK_READ_LIMIT = 50;
 const MEETING_READ_LIMIT = 40;

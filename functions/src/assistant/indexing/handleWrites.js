@@ -4,7 +4,8 @@ import { COLLECTION_REGISTRY } from '../../../domain/collectionRegistry.js';
 import { SEARCHABLE_KINDS } from '../../../domain/search/searchableKinds.js';
 import { forEachConcurrently } from '../../jobs/forEachConcurrently.js';
 import { getMember } from '../../members/getMember.js';
-import { queryReadable, toDocument } from '../items.js';
+import { queryReadable } from '../../sync/queryReadable.js';
+import { toDocument } from '../items.js';
 
 const INDEXED_COLLECTIONS = Object.keys(SEARCHABLE_KINDS);
 

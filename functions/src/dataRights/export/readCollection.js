@@ -1,18 +1,15 @@
 import { FieldPath } from 'firebase-admin/firestore';
-import { COLLECTION_REGISTRY, getCollectionPath } from '../../../domain/collectionRegistry.js';
+import { COLLECTION_REGISTRY } from '../../../domain/collectionRegistry.js';
 import { iteratePages } from '../../jobs/iteratePages.js';
+import { queryReadable } from '../../sync/queryReadable.js';
 
 /** The organizer's own planning, which the app shows to no attendee. */
 const ORGANIZER_FIELDS = ['invitees', 'sourceEventKey', 'taskIdByActionItemId'];
 
 /** Returns the query that a device of `member` may run on `collection`. */
-export function queryCollection({ db }, member, collection) {
-  const filters =
-    collection === 'profile'
-      ? [[FieldPath.documentId(), '==', member.id]]
-      : (COLLECTION_REGISTRY[collection].getFilters?.(member) ?? []);
-  const collectionReference = db.collection(getCollectionPath(collection, member.id));
-  return filters.reduce((query, filter) => query.where(...filter), collectionReference);
+export function queryCollection(context, member, collection) {
+  const query = queryReadable(context, member, collection);
+  return collection === 'profile' ? query.where(FieldPath.documentId(), '==', member.id) : query;
 }
 
 export function toDocument(collection, snapshot) {

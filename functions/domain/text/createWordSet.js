@@ -1,0 +1,1 @@
+export const createWordSet = (words) => new Set(words.trim().split(/\s+/));
