@@ -5,13 +5,12 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { View } from 'react-native';
 import { App } from '../../../App';
 import { connectToEmulators } from '../../../dev/connectToEmulators';
+import { createFakePushService } from '../../../dev/createFakePushService';
 import { TEST_PASSWORD } from '../../../dev/seed/accounts';
 import { createServices } from '../../../src/services/createServices';
 import { createTestDevice } from '../createTestDevice';
 import { PORTS } from '../emulators';
 import { createActions } from './createActions';
-import { createReminderFakes } from './createReminderFakes';
-import { createScriptFakes } from './createScriptFakes';
 import { createVoiceFakes } from './createVoiceFakes';
 
 export const server = globalThis.liveServer;
@@ -29,9 +28,9 @@ export function createPhone(overrides) {
     files: { pickFile: jest.fn(), shareFile: jest.fn(), sharePdf: jest.fn() },
     DateTimePicker: TestDateTimePicker,
     WebView: TestWebView,
-    ...createReminderFakes(),
+    pushService: createFakePushService(),
+    display: { startPresenting: jest.fn(), stopPresenting: jest.fn() },
     ...createVoiceFakes(),
-    ...createScriptFakes(),
     ...overrides,
   });
 }

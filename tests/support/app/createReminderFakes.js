@@ -1,3 +1,0 @@
-import { createFakePushService } from '../../../dev/createFakePushService';
-
-export const createReminderFakes = () => ({ pushService: createFakePushService() });

@@ -1,3 +1,0 @@
-export function createScriptFakes() {
-  return { display: { startPresenting: jest.fn(), stopPresenting: jest.fn() } };
-}
