@@ -1,6 +1,7 @@
 /**
  * Saves each scene of dev/screenshots/scenes/ under screenshots/, and fails on any defect.
  * Usage: npm run screenshots -- [scene name pattern] [--variant es-light-360]... [--skip-build]
+ * A variant is locale-theme-width, with an optional text size in percent: es-light-360-130.
  */
 import { readdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
@@ -39,12 +40,13 @@ await runWithBackend({ commandName: 'screenshots' }, async ({ ports, context }) 
   const defects = [];
   for (const [sceneName, scene] of await loadScenes(new RegExp(positionals[0]))) {
     const runs = options.variant.map((variantName) => {
-      const [locale, theme, width] = variantName.split('-');
+      const [locale, theme, width, textSizePercent = 100] = variantName.split('-');
       return runScene({
         browser,
         context,
         url,
-        variant: { locale, theme, width: Number(width) },
+        variantName,
+        variant: { locale, theme, width: Number(width), fontScale: textSizePercent / 100 },
         sceneName,
         scene,
       });

@@ -3,8 +3,10 @@ import { TEST_PASSWORD } from '../seed/accounts.js';
 
 const PHONE_HEIGHT = 800;
 
+export const FIRESTORE_URL_PATTERN = /google\.firestore\.v1\.Firestore/;
+
 /** Opens the preview in a new browser context, and returns the page with helpers that speak `locale`. */
-export async function openApp(browser, { url, locale, theme, width }) {
+export async function openApp(browser, { url, locale, theme, width, fontScale = 1 }) {
   const browserContext = await browser.newContext({
     viewport: { width, height: PHONE_HEIGHT },
     deviceScaleFactor: 2,
@@ -37,14 +39,17 @@ export async function openApp(browser, { url, locale, theme, width }) {
         position: { x: 5, y: 5 },
       }),
     setOffline: (isOffline) => browserContext.setOffline(isOffline),
-    async signIn(email) {
+    async submitPassword(email) {
       await app.fillField(t('auth.email'), email);
       await app.pressText(t('auth.password'));
       await findVisible(page.locator('input[type=password]')).fill(TEST_PASSWORD);
       await app.pressText(t('auth.signIn'));
+    },
+    async signIn(email) {
+      await app.submitPassword(email);
       await app.findText(t('tabs.more')).waitFor();
     },
   };
-  await page.goto(url);
+  await page.goto(`${url}?fontScale=${fontScale}`);
   return app;
 }

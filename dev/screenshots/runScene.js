@@ -8,13 +8,15 @@ import { openApp } from './openApp.js';
 
 const ANIMATION_WAIT_MS = 600;
 
+let accountCount = 0;
+
 /** Each scene gets a member of its own, so that its edits reach no other scene. */
 async function createSceneAccount(context, { locale, workspace }) {
-  const uid = randomUUID();
+  accountCount += 1;
   const account = {
     ...TEST_ACCOUNTS.marta,
-    uid,
-    email: `marta.${uid.slice(0, 4)}@example.com`,
+    uid: randomUUID(),
+    email: `marta.${accountCount}@example.com`,
     locale,
   };
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
@@ -24,13 +26,14 @@ async function createSceneAccount(context, { locale, workspace }) {
 }
 
 /**
- * Runs a scene `{ workspace, run(app) }` in one variant, and returns the defects that it showed.
+ * Runs a scene `{ workspace, expectedErrorMessage, run(app) }` in one variant, and returns its
+ * defects. A console error that contains `expectedErrorMessage` is not a defect.
  * `workspace` is `seeded` (the default), `empty` or `signedOut`. Besides the helpers of `openApp`,
  * `app` has `capture(stateName)`, the `account` and the server `context`.
  */
-export async function runScene({ browser, context, url, variant, sceneName, scene }) {
-  const { workspace = 'seeded', run } = scene;
-  const directory = `screenshots/${variant.locale}-${variant.theme}-${variant.width}`;
+export async function runScene({ browser, context, url, variantName, variant, sceneName, scene }) {
+  const { workspace = 'seeded', expectedErrorMessage, run } = scene;
+  const directory = `screenshots/${variantName}`;
   rmSync(`${directory}/${sceneName}-failure.png`, { force: true });
   const account = await createSceneAccount(context, { locale: variant.locale, workspace });
   const app = await openApp(browser, { url, ...variant });
@@ -38,7 +41,8 @@ export async function runScene({ browser, context, url, variant, sceneName, scen
   app.page.on('pageerror', (error) => defects.push(error.stack));
   app.page.on('console', (message) => {
     const isFailedRequest = message.text().startsWith('Failed to load resource');
-    if (message.type() === 'error' && !isFailedRequest)
+    const isExpected = expectedErrorMessage && message.text().includes(expectedErrorMessage);
+    if (message.type() === 'error' && !isFailedRequest && !isExpected)
       defects.push(`console error: ${message.text()}`);
   });
 

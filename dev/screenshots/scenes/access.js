@@ -6,6 +6,7 @@ import { getMember } from '../../../functions/src/members/getMember.js';
 import { updateProfile } from '../../../functions/src/members/profileWrites.js';
 import { buildUpdate } from '../../../functions/src/sync/syncedWrites.js';
 import { createActiveMember } from '../../seed/createActiveMember.js';
+import { FIRESTORE_URL_PATTERN } from '../openApp.js';
 
 const COLLEAGUES = [
   { displayName: 'Jon Larrea', role: 'member' },
@@ -79,6 +80,26 @@ export const SCENES = {
       await pressText(t('invite.send', { count: 2 }));
       await findText(t('invite.sentTitle', { count: 1 })).waitFor();
       await capture('invite-result');
+    },
+  },
+  adminFailure: {
+    workspace: 'signedOut',
+    async run(app) {
+      const { t, page, account, context, capture, findText, openTab, pressText } = app;
+      // Renames the queried collection to one that no rule allows, so that the listener fails.
+      await page.route(FIRESTORE_URL_PATTERN, (route) =>
+        route.continue({
+          postData: route.request().postData()?.replaceAll('%22members%22', '%22missing%22'),
+        }),
+      );
+      await app.signIn(account.email);
+      await openTab('more');
+      await pressText(t('admin.title'));
+      await findText(t('admin.failed.title')).waitFor();
+      await capture('load');
+      await context.db.doc(`users/${account.uid}`).update(buildUpdate(context, { role: 'member' }));
+      await findText(t('admin.denied.title')).waitFor();
+      await capture('denied');
     },
   },
   onboarding: {

@@ -75,11 +75,23 @@ export const SCENES = {
       await fillField(t('schedule.searchTimeZones'), 'ne');
       await capture('time-zone');
       await closeSheet();
+      await pressText(t('repeat.title'));
+      await pressText(t('repeat.custom'));
+      await app.page.getByRole('checkbox').last().click();
+      await capture('custom-repeat');
+      await closeSheet();
       await pressText(t('common.save'));
       await goBack();
       await pressItem(app, 'Daily');
       await pressLabel(t('event.delete'));
       await capture('scope');
+    },
+  },
+  'calendar-source-event': {
+    async run(app) {
+      await openView(app, 'list');
+      await app.pressText(app.localize('Team stand-up', 'Reunión diaria'));
+      await app.capture('detail');
     },
   },
   'calendar-next-meeting': {

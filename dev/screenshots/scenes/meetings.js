@@ -1,3 +1,5 @@
+import { buildUpdate } from '../../../functions/src/sync/syncedWrites.js';
+
 const INVITATION = `BEGIN:VCALENDAR
 METHOD:REQUEST
 BEGIN:VEVENT
@@ -26,6 +28,25 @@ async function importFile({ page, t, pressLabel }, name, text) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressLabel(t('meetings.import.action'));
   await (await fileChooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+}
+
+/** Writes what `signMinutes` stores when the colleague declines to sign the review meeting. */
+async function declineSignature({ context, account, localize }) {
+  const { docs } = await context.db
+    .collection('meetings')
+    .where('attendeeIds', 'array-contains', account.uid)
+    .get();
+  const meeting = docs.find((document) => REVIEW_TITLES.includes(document.get('title')));
+  const colleagueId = meeting.get('attendeeIds').find((uid) => uid !== account.uid);
+  await meeting.ref.update(
+    buildUpdate(context, {
+      [`attendees.${colleagueId}.signStatus`]: 'declined',
+      [`attendees.${colleagueId}.declineReason`]: localize(
+        'We agreed on payment at 30 days, not 45.',
+        'Acordamos el pago a 30 días, no a 45.',
+      ),
+    }),
+  );
 }
 
 export const SCENES = {
@@ -68,14 +89,21 @@ export const SCENES = {
       await app.findText(t('meetings.pdf.action')).waitFor();
       await openDetailTab(app, 'minutes');
       await capture('closed');
+      await declineSignature(app);
+      await openDetailTab(app, 'attendees');
+      await app.findText(t('meetings.signStatuses.declined')).scrollIntoViewIfNeeded();
+      await capture('declined');
     },
   },
   meetingSigning: {
-    async run({ t, capture, findText, pressText }) {
+    async run({ t, capture, closeSheet, findText, pressText }) {
       await findText(t('meetings.signing.awaiting')).waitFor();
       await capture('home');
       await pressText(t('meetings.signing.awaiting'));
       await capture('text');
+      await pressText(t('meetings.signing.declineWithReason'));
+      await capture('decline');
+      await closeSheet();
       await pressText(t('meetings.signing.start'));
       await findText(t('meetings.signing.confirmTitle')).waitFor();
       await capture('code');
