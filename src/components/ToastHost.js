@@ -27,7 +27,7 @@ function ToastView({ messageKey, values, undoEdits }) {
 
   return (
     <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
-      <Text color="inverseOnSurface" style={styles.message}>
+      <Text color="inverseOnSurface" numberOfLines={4} style={styles.message}>
         {t(messageKey, values)}
       </Text>
       {undoEdits ? (
@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.control,
   },
-  message: { flex: 1, paddingVertical: 14 },
+  message: { flex: 1, marginVertical: 14 },
 });

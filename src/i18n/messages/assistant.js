@@ -204,7 +204,7 @@ export const assistantMessages = {
       message_not_found: 'Esta conversación se ha borrado.',
       no_speech: 'No se ha detectado voz. Inténtalo de nuevo.',
       dictation_failed: 'No hemos podido transcribirlo. Inténtalo de nuevo o escríbelo.',
-      microphone_denied: 'Para dictar, permite el micrófono en los ajustes del teléfono.',
+      microphone_denied: 'Para dictar, permite el micrófono en los ajustes del móvil.',
       microphone_unavailable:
         'Una grabación, una llamada u otra aplicación está usando el micrófono.',
     },

@@ -35,8 +35,8 @@ export function TaskCard({ task, style }) {
   };
   const hiddenTagCount = task.tags.length - MAX_VISIBLE_TAG_COUNT;
   const hasPriority = task.priority !== DEFAULT_PRIORITY;
-  const hasDetails =
-    hasPriority || due !== null || task.tags.length + checklist.length + commentCount > 0;
+  const hasCounters = checklist.length + commentCount > 0;
+  const hasDetails = hasPriority || due !== null || task.tags.length > 0 || hasCounters;
 
   return (
     <Card style={[styles.card, style]}>
@@ -49,33 +49,31 @@ export function TaskCard({ task, style }) {
       </Text>
       {hasDetails ? (
         <View style={styles.details}>
-          <View style={styles.badges}>
-            {hasPriority ? <PriorityBadge priority={task.priority} /> : null}
-            {due ? (
-              <Badge
-                icon={task.recurrenceRule ? 'repeat' : null}
-                tone={due.tone}
-                label={due.label}
-              />
-            ) : null}
-            {task.tags.slice(0, MAX_VISIBLE_TAG_COUNT).map((tag) => (
-              <Badge key={tag} label={tag} />
-            ))}
-            {hiddenTagCount > 0 ? <Badge label={`+${hiddenTagCount}`} /> : null}
-          </View>
-          {checklist.length > 0 ? (
-            <Counter
-              icon="checkbox-outline"
-              text={`${progress.doneCount}/${progress.totalCount}`}
-              label={t('tasks.checklistProgress', progress)}
-            />
+          {hasPriority ? <PriorityBadge priority={task.priority} /> : null}
+          {due ? (
+            <Badge icon={task.recurrenceRule ? 'repeat' : null} tone={due.tone} label={due.label} />
           ) : null}
-          {commentCount > 0 ? (
-            <Counter
-              icon="comment-outline"
-              text={commentCount}
-              label={t('tasks.commentCount', { count: commentCount })}
-            />
+          {task.tags.slice(0, MAX_VISIBLE_TAG_COUNT).map((tag) => (
+            <Badge key={tag} label={tag} />
+          ))}
+          {hiddenTagCount > 0 ? <Badge label={`+${hiddenTagCount}`} /> : null}
+          {hasCounters ? (
+            <View style={styles.counters}>
+              {checklist.length > 0 ? (
+                <Counter
+                  icon="checkbox-outline"
+                  text={`${progress.doneCount}/${progress.totalCount}`}
+                  label={t('tasks.checklistProgress', progress)}
+                />
+              ) : null}
+              {commentCount > 0 ? (
+                <Counter
+                  icon="comment-outline"
+                  text={commentCount}
+                  label={t('tasks.commentCount', { count: commentCount })}
+                />
+              ) : null}
+            </View>
           ) : null}
         </View>
       ) : null}
@@ -85,7 +83,7 @@ export function TaskCard({ task, style }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm, padding: SPACE.md, borderRadius: RADIUS.tile },
-  details: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.sm },
-  badges: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  counters: { flexDirection: 'row', gap: SPACE.sm, marginLeft: 'auto' },
   counter: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: 3 },
 });
