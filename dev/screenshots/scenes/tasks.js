@@ -100,6 +100,7 @@ export const SCENES = {
       await page.mouse.wheel(0, 1000);
       await capture('comments');
       await pressLabel(t('tasks.delete'));
+      await capture('deleted');
       await openTab('more');
       await pressText(t('trash.title'));
       await capture('trash');

@@ -11,4 +11,4 @@ export function RowLinkButton(props) {
   );
 }
 
-const styles = StyleSheet.create({ margin: { marginRight: SPACE.md } });
+const styles = StyleSheet.create({ margin: { marginLeft: SPACE.sm, marginRight: SPACE.md } });
