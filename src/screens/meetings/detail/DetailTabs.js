@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: SPACE.md,
+    gap: SPACE.sm,
     paddingHorizontal: SPACE.lg,
   },
   label: { fontSize: 14 },
