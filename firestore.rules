@@ -155,6 +155,11 @@ service cloud.firestore {
       return value is string && value.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}T[0-9]{2}:[0-9]{2}:[0-9]{2}[.][0-9]{3}Z');
     }
 
+    // Triggers build paths from IDs, and would retry for ever on one that Firestore refuses.
+    function isDocumentId(value) {
+      return value is string && value.matches('[^/]+') && !value.matches('(?s)[.]{1,2}|__.*__');
+    }
+
     match /users/{uid}/conflictCopies/{documentId} {
       allow read, delete: if isActiveOwner(uid);
       allow create, update: if isActiveOwner(uid) && isValidConflictCopiesWrite();
@@ -163,6 +168,7 @@ service cloud.firestore {
     match /users/{uid}/tombstones/{tombstoneId} {
       function isValidTombstone(data) {
         return data.keys().hasOnly(['collection', 'documentId', 'syncedAt'])
+          && isDocumentId(data.documentId)
           && tombstoneId == data.collection + '_' + data.documentId
           && data.syncedAt == request.time;
       }
@@ -230,7 +236,7 @@ service cloud.firestore {
       let data = request.resource.data;
       return isSyncedWrite(["trashedAt","projectId","title","description","status","position","priority","tags","dueAt","recurrenceRule","recurrenceStartDate","sourceMeetingId","sourceActionItemId"])
         && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
-        && data.projectId is string && data.projectId.size() >= 1 && data.projectId.size() <= 128
+        && isDocumentId(data.projectId) && data.projectId.size() >= 1 && data.projectId.size() <= 128
         && data.title is string && data.title.size() >= 1 && data.title.size() <= 200
         && (!('description' in data) || data.description is string && data.description.size() <= 20000)
         && data.status in ["backlog","todo","in_progress","review","done"]
@@ -240,15 +246,15 @@ service cloud.firestore {
         && (!('dueAt' in data) || ((isDate(data.dueAt) || isInstant(data.dueAt)) || data.dueAt == null))
         && (!('recurrenceRule' in data) || (data.recurrenceRule is string && data.recurrenceRule.size() <= 100 || data.recurrenceRule == null))
         && (!('recurrenceStartDate' in data) || (isDate(data.recurrenceStartDate) || data.recurrenceStartDate == null))
-        && (!('sourceMeetingId' in data) || (data.sourceMeetingId is string && data.sourceMeetingId.size() >= 1 && data.sourceMeetingId.size() <= 128 || data.sourceMeetingId == null))
-        && (!('sourceActionItemId' in data) || (data.sourceActionItemId is string && data.sourceActionItemId.size() >= 1 && data.sourceActionItemId.size() <= 128 || data.sourceActionItemId == null));
+        && (!('sourceMeetingId' in data) || (isDocumentId(data.sourceMeetingId) && data.sourceMeetingId.size() >= 1 && data.sourceMeetingId.size() <= 128 || data.sourceMeetingId == null))
+        && (!('sourceActionItemId' in data) || (isDocumentId(data.sourceActionItemId) && data.sourceActionItemId.size() >= 1 && data.sourceActionItemId.size() <= 128 || data.sourceActionItemId == null));
     }
 
     function isValidChecklistItemsWrite() {
       let data = request.resource.data;
       return isSyncedWrite(["trashedAt","taskId","text","done","position"])
         && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
-        && data.taskId is string && data.taskId.size() >= 1 && data.taskId.size() <= 128
+        && isDocumentId(data.taskId) && data.taskId.size() >= 1 && data.taskId.size() <= 128
         && data.text is string && data.text.size() >= 1 && data.text.size() <= 500
         && (!('done' in data) || data.done is bool)
         && data.position is number;
@@ -258,7 +264,7 @@ service cloud.firestore {
       let data = request.resource.data;
       return isSyncedWrite(["trashedAt","taskId","body"])
         && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
-        && data.taskId is string && data.taskId.size() >= 1 && data.taskId.size() <= 128
+        && isDocumentId(data.taskId) && data.taskId.size() >= 1 && data.taskId.size() <= 128
         && data.body is string && data.body.size() >= 1 && data.body.size() <= 5000;
     }
 
@@ -273,7 +279,7 @@ service cloud.firestore {
         && data.timeZone is string && data.timeZone.size() >= 1 && data.timeZone.size() <= 64
         && (!('recurrenceRule' in data) || (data.recurrenceRule is string && data.recurrenceRule.size() <= 100 || data.recurrenceRule == null))
         && (!('excludedDates' in data) || data.excludedDates is map && data.excludedDates.size() <= 2000)
-        && (!('seriesId' in data) || (data.seriesId is string && data.seriesId.size() >= 1 && data.seriesId.size() <= 128 || data.seriesId == null))
+        && (!('seriesId' in data) || (isDocumentId(data.seriesId) && data.seriesId.size() >= 1 && data.seriesId.size() <= 128 || data.seriesId == null))
         && (!('seriesDate' in data) || (isDate(data.seriesDate) || data.seriesDate == null))
         && (!('reminders' in data) || data.reminders is list && data.reminders.size() <= 5)
         && (!('reminderChannels' in data) || data.reminderChannels is list && data.reminderChannels.size() <= 2 && data.reminderChannels.hasOnly(["push","email"]));
@@ -293,8 +299,8 @@ service cloud.firestore {
       let data = request.resource.data;
       return isSyncedWrite(["trashedAt","orgId","organizerId","attendeeIds","status","icsUid","title","startAt","endAt","timeZone","location","reminders","reminderChannels","sourceEventKey","agendaMd","minutesMd","invitees","agreements","actionItems"])
         && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
-        && data.orgId is string && data.orgId.size() >= 1 && data.orgId.size() <= 128
-        && data.organizerId is string && data.organizerId.size() >= 1 && data.organizerId.size() <= 128
+        && isDocumentId(data.orgId) && data.orgId.size() >= 1 && data.orgId.size() <= 128
+        && isDocumentId(data.organizerId) && data.organizerId.size() >= 1 && data.organizerId.size() <= 128
         && data.attendeeIds is list && data.attendeeIds.size() <= 101 && data.attendeeIds.join('').size() <= 12928
         && data.status in ["draft","invited","held","minutes_closed","signed","cancelled"]
         && data.icsUid is string && data.icsUid.size() >= 1 && data.icsUid.size() <= 1000
@@ -324,7 +330,7 @@ service cloud.firestore {
       let data = request.resource.data;
       return isSyncedWrite(["trashedAt","notebookId","title","bodyMd","isPinned","formerTitles"])
         && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
-        && data.notebookId is string && data.notebookId.size() >= 1 && data.notebookId.size() <= 128
+        && isDocumentId(data.notebookId) && data.notebookId.size() >= 1 && data.notebookId.size() <= 128
         && data.title is string && data.title.size() >= 1 && data.title.size() <= 200
         && (!('bodyMd' in data) || data.bodyMd is string && data.bodyMd.size() <= 200000)
         && (!('isPinned' in data) || data.isPinned is bool)
@@ -335,7 +341,7 @@ service cloud.firestore {
       let data = request.resource.data;
       return isSyncedWrite(["trashedAt","noteId","strokes"])
         && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
-        && data.noteId is string && data.noteId.size() >= 1 && data.noteId.size() <= 128
+        && isDocumentId(data.noteId) && data.noteId.size() >= 1 && data.noteId.size() <= 128
         && (!('strokes' in data) || data.strokes is map && data.strokes.size() <= 4000);
     }
 
@@ -346,7 +352,7 @@ service cloud.firestore {
         && data.title is string && data.title.size() >= 1 && data.title.size() <= 200
         && data.durationS is int && data.durationS >= 0 && data.durationS <= 3600
         && data.lang in ["es","en"]
-        && (!('meetingId' in data) || (data.meetingId is string && data.meetingId.size() >= 1 && data.meetingId.size() <= 128 || data.meetingId == null))
+        && (!('meetingId' in data) || (isDocumentId(data.meetingId) && data.meetingId.size() >= 1 && data.meetingId.size() <= 128 || data.meetingId == null))
         && (!('corrections' in data) || data.corrections is map && data.corrections.size() <= 2000);
     }
 
@@ -364,7 +370,7 @@ service cloud.firestore {
       return isSyncedWrite(["trashedAt","collection","documentId","field","text"])
         && (!('trashedAt' in data) || (isInstant(data.trashedAt) || data.trashedAt == null))
         && data.collection is string && data.collection.size() <= 64
-        && data.documentId is string && data.documentId.size() >= 1 && data.documentId.size() <= 128
+        && isDocumentId(data.documentId) && data.documentId.size() >= 1 && data.documentId.size() <= 128
         && data.field is string && data.field.size() <= 64
         && data.text is string && data.text.size() <= 400000;
     }
