@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = [
   'firebase',
   '@firebase',
@@ -82,6 +84,6 @@ function createAppProject(platform) {
 module.exports = {
   projects: [nodeProject, createAppProject('ios'), createAppProject('android')],
   testTimeout: 120_000,
-  maxWorkers: 2,
+  maxWorkers: Math.max(availableParallelism() - 1, 2),
   workerIdleMemoryLimit: '1500MB',
 };

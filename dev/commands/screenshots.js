@@ -1,7 +1,6 @@
 /**
  * Saves each scene of dev/screenshots/scenes/ under screenshots/, and fails on any defect.
  * Usage: npm run screenshots -- [scene name pattern] [--variant es-light-360]... [--skip-build]
- * A variant is locale-theme-width, with an optional text size in percent: es-light-360-130.
  */
 import { readdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
@@ -40,13 +39,13 @@ await runWithBackend({ commandName: 'screenshots' }, async ({ ports, context }) 
   const defects = [];
   for (const [sceneName, scene] of await loadScenes(new RegExp(positionals[0]))) {
     const runs = options.variant.map((variantName) => {
-      const [locale, theme, width, textSizePercent = 100] = variantName.split('-');
+      const [locale, theme, width] = variantName.split('-');
       return runScene({
         browser,
         context,
         url,
         variantName,
-        variant: { locale, theme, width: Number(width), fontScale: textSizePercent / 100 },
+        variant: { locale, theme, width: Number(width) },
         sceneName,
         scene,
       });

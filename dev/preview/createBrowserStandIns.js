@@ -6,8 +6,23 @@ import { createReminderStandIns } from './createReminderStandIns';
 import { createScriptStandIns } from './createScriptStandIns';
 import { createVoiceStandIns } from './createVoiceStandIns';
 
-/** Makes text inputs grow with their content and show no focus ring, as on a phone. */
-const PHONE_INPUT_CSS = 'textarea { field-sizing: content; } input, textarea { outline: none; }';
+/**
+ * As on a phone, text inputs grow with their content and show no focus ring, and a covered screen
+ * keeps its layout. Without layout, its lists would render every row.
+ */
+const PHONE_CSS = `
+  textarea { field-sizing: content; }
+  input, textarea { outline: none; }
+  div[style*='display: none'] { display: flex !important; content-visibility: hidden; }
+`;
+
+/** react-native-web ignores `submitBehavior`, so Enter would add a line to a title. */
+function blurOnEnter(event) {
+  const { tagName, enterKeyHint } = event.target;
+  if (event.key !== 'Enter' || event.isComposing || tagName !== 'TEXTAREA' || !enterKeyHint) return;
+  event.preventDefault();
+  event.target.blur();
+}
 
 function subscribeToConnectivity(onChange) {
   const controller = new AbortController();
@@ -22,7 +37,8 @@ function subscribeToConnectivity(onChange) {
 
 /** Replacements for the device services that do not work in a browser. */
 export function createBrowserStandIns() {
-  document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_INPUT_CSS}</style>`);
+  document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_CSS}</style>`);
+  document.addEventListener('keydown', blurOnEnter, true);
   return {
     storage: createIndexedDbStorage(),
     connectivity: { subscribe: subscribeToConnectivity },

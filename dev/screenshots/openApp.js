@@ -6,7 +6,7 @@ const PHONE_HEIGHT = 800;
 export const FIRESTORE_URL_PATTERN = /google\.firestore\.v1\.Firestore/;
 
 /** Opens the preview in a new browser context, and returns the page with helpers that speak `locale`. */
-export async function openApp(browser, { url, locale, theme, width, fontScale = 1 }) {
+export async function openApp(browser, { url, locale, theme, width }) {
   const browserContext = await browser.newContext({
     viewport: { width, height: PHONE_HEIGHT },
     deviceScaleFactor: 2,
@@ -50,6 +50,6 @@ export async function openApp(browser, { url, locale, theme, width, fontScale = 
       await app.findText(t('tabs.more')).waitFor();
     },
   };
-  await page.goto(`${url}?fontScale=${fontScale}`);
+  await page.goto(url);
   return app;
 }

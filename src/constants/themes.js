@@ -107,7 +107,7 @@ function createTheme({ isDark, palette }) {
       onSurfaceDisabled: palette.outline,
       shadow: '#000000',
       scrim: '#000000',
-      backdrop: 'rgba(12, 18, 28, 0.5)',
+      backdrop: isDark ? 'rgba(0, 0, 0, 0.7)' : 'rgba(12, 18, 28, 0.5)',
       elevation: {
         level0: 'transparent',
         level1: surface,

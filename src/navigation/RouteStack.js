@@ -8,7 +8,8 @@ export function RouteStack({ routes }) {
   const screenOptions = {
     headerShown: false,
     cardStyle: { flex: 1 },
-    ...(useReducedMotion() && { animation: 'none' }),
+    // With `none`, the covered screen loses its layout, and its lists then render every row.
+    ...(useReducedMotion() && { animation: 'fade' }),
   };
   return (
     <Stack.Navigator screenOptions={screenOptions}>

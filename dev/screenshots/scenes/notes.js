@@ -83,7 +83,7 @@ export const SCENES = {
       await fillField(t('notes.title'), localize('site VISIT', 'visita al LOCAL'));
       await capture('taken');
       await fillField(t('notes.title'), localize('Call with Rui', 'Llamada con Rui'));
-      await page.keyboard.press('Enter');
+      await getBodyInput(app).click();
       await page.keyboard.type('- One\nTwo\n\n[[pri');
       await capture('autocomplete');
       const title = localize('Privacy checklist', 'Lista de privacidad');

@@ -1,4 +1,0 @@
-import { Text } from 'react-native';
-import { createScaledComponent } from './createScaledComponent';
-
-export default createScaledComponent(Text);
