@@ -1,7 +1,7 @@
 /** Letters that have no Unicode decomposition, as they are typed on a keyboard that lacks them. */
 const LETTER_REPLACEMENTS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
 
-/** Replaced first: most Spanish text is then ASCII, which a pattern rejects without scanning it. */
+/** Replaced first: most Spanish text is then ASCII, which Hermes converts and scans faster. */
 const FREQUENT_CHARACTERS = ['\u0301', '\u0303', '¿'];
 
 const NON_ASCII_PATTERN = /[^\0-\x7f]/;
@@ -25,11 +25,13 @@ const getReplacement = memoize((character) => {
  */
 export function foldText(text) {
   if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
-  let folded = text.normalize('NFKD').toLowerCase();
+  let folded = text.normalize('NFKD');
   for (const character of FREQUENT_CHARACTERS) {
     if (folded.includes(character))
       folded = folded.replaceAll(character, getReplacement(character));
   }
+  if (!NON_ASCII_PATTERN.test(folded)) return folded.toLowerCase();
+  folded = folded.toLowerCase();
   REPLACEABLE_PATTERN.lastIndex = 0;
   for (let match; (match = REPLACEABLE_PATTERN.exec(folded));) {
     const replacement = getReplacement(match[0]);
