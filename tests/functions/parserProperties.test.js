@@ -2,13 +2,13 @@
 import fc from 'fast-check';
 import { parseParagraphs } from '../../functions/domain/assistant/parseParagraphs.js';
 import { importedInvitationSchema } from '../../functions/domain/meetings/schemas.js';
+import { collapseWhitespace } from '../../functions/domain/text/collapseWhitespace.js';
 import { expandCalendarFeed } from '../../functions/src/calendar/expandCalendarFeed.js';
 import { parseDateTime } from '../../functions/src/icalendar/values.js';
 import { normalizeInvitation } from '../../functions/src/meetings/normalizeInvitation.js';
 import { parseInvitation } from '../../functions/src/meetings/parseInvitation.js';
 import { convertDocumentToMarkdown } from '../../functions/src/scripts/convertDocumentToMarkdown.js';
 import { convertHtmlToMarkdown } from '../../functions/src/scripts/importers/convertHtmlToMarkdown.js';
-import { collapseWhitespace } from '../../functions/src/scripts/importers/formatMarkdown.js';
 import { createPdf } from '../support/documents/createPdf.js';
 
 jest.mock('unpdf', () =>

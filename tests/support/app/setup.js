@@ -34,6 +34,8 @@ const callerAddress = randomUUID();
 function fetchAsCaller(url, options = {}) {
   const headers = new Headers(options.headers);
   headers.set('X-Forwarded-For', callerAddress);
+  // A long render can outlast the emulators' timeout for an idle connection.
+  headers.set('Connection', 'close');
   return fetch(url, { ...options, headers });
 }
 
