@@ -16,14 +16,6 @@ const PHONE_CSS = `
   div[style*='display: none'] { display: flex !important; content-visibility: hidden; }
 `;
 
-/** react-native-web ignores `submitBehavior`, so Enter would add a line to a title. */
-function blurOnEnter(event) {
-  const { tagName, enterKeyHint } = event.target;
-  if (event.key !== 'Enter' || event.isComposing || tagName !== 'TEXTAREA' || !enterKeyHint) return;
-  event.preventDefault();
-  event.target.blur();
-}
-
 function subscribeToConnectivity(onChange) {
   const controller = new AbortController();
   for (const eventName of ['online', 'offline']) {
@@ -38,7 +30,6 @@ function subscribeToConnectivity(onChange) {
 /** Replacements for the device services that do not work in a browser. */
 export function createBrowserStandIns() {
   document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_CSS}</style>`);
-  document.addEventListener('keydown', blurOnEnter, true);
   return {
     storage: createIndexedDbStorage(),
     connectivity: { subscribe: subscribeToConnectivity },

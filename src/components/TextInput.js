@@ -6,12 +6,15 @@ export function TextInput({ label, variant = 'bodyMedium', color = 'onSurface', 
   const { colors, fonts, dark } = useTheme();
   // iOS misplaces the text of a single-line input that has a line height.
   const { lineHeight, ...fontStyle } = fonts[variant];
+  const submitsMultiline = props.multiline && (props.submitBehavior ?? 'newline') !== 'newline';
   return (
     <NativeTextInput
       accessibilityLabel={label}
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}
       keyboardAppearance={dark ? 'dark' : 'light'}
+      // React Native lets `submitBehavior` override this. Other renderers know only this prop.
+      blurOnSubmit={submitsMultiline || undefined}
       {...props}
       style={[
         styles.input,
