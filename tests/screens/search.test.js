@@ -99,3 +99,26 @@ test('a meeting is found by the name of a person in it', async () => {
 
   expect(await app.findByText('Meetings 1')).toBeTruthy();
 });
+
+test.each([
+  ['projects', 'tasks', (projectId) => ({ projectId, status: 'todo', position: 1 })],
+  ['notebooks', 'notes', (notebookId) => ({ notebookId })],
+])(
+  'one of the %s is found by its name, and opens with its %s',
+  async (collection, childCollection, buildFields) => {
+    const member = await server.createMember();
+    const parentId = await server.addDocument(member, collection, { name: 'Auditoría' });
+    await server.addDocument(member, childCollection, {
+      title: 'Invoices',
+      ...buildFields(parentId),
+    });
+    const app = await launchSignedIn(member);
+    await app.pressLabel('Search');
+    await app.fillField('Search everything', 'auditoria');
+    await app.findByText('All 1');
+
+    await app.pressText('Auditoría');
+
+    expect(await app.findByText('Invoices')).toBeTruthy();
+  },
+);

@@ -1,5 +1,6 @@
 import { foldText, toSourceRange } from './foldText.js';
 import { joinPassages } from './rankEntries.js';
+import { getItemTitle } from './searchableKinds.js';
 import { findTerm, getMatchEnd, isWordCode, joinTerms } from './terms.js';
 
 const LEAD_LENGTH = 24;
@@ -84,7 +85,7 @@ export function describeMatch(entry, passages, terms) {
   const start = findBestMatch(entry, terms);
   const matchOffset = start === -1 ? 0 : toSourceRange(body, { start, end: start + 1 }).start;
   return {
-    titleSpans: highlightTerms(entry.document.title, terms),
+    titleSpans: highlightTerms(getItemTitle(entry.document), terms),
     snippetSpans: highlightTerms(cutSnippet(body, matchOffset), terms),
     startSeconds: start === -1 ? undefined : findPassage(passages, matchOffset).startSeconds,
   };

@@ -1,4 +1,5 @@
 import { foldText } from './foldText.js';
+import { getItemTitle } from './searchableKinds.js';
 import { findTerm, getMatchEnd, isWordCode, joinTerms } from './terms.js';
 
 /** Each weight exceeds the sum of those below it, so they act as successive sort keys. */
@@ -18,7 +19,7 @@ export const joinPassages = (passages) =>
 export const createEntry = (collection, document, passages) => ({
   collection,
   document,
-  title: foldText(document.title),
+  title: foldText(getItemTitle(document)),
   body: foldText(joinPassages(passages)),
 });
 

@@ -54,6 +54,12 @@ export const SEARCHABLE_KINDS = {
   scripts: { getPassages: (script) => toPassages(script.bodyMd) },
 };
 
+/** On-device search also finds projects and notebooks, whose only text is their `name`. */
+export const SEARCHED_COLLECTIONS = [...Object.keys(SEARCHABLE_KINDS), 'projects', 'notebooks'];
+
+export const getItemTitle = (document) => document.title ?? document.name;
+
 /** Returns the non-empty passages of `document`. */
 export const listPassages = (collection, document, children) =>
-  SEARCHABLE_KINDS[collection].getPassages(document, children).filter((passage) => passage.text);
+  SEARCHABLE_KINDS[collection]?.getPassages(document, children).filter((passage) => passage.text) ??
+  [];

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { SEARCHABLE_KINDS } from '../../../functions/domain/search/searchableKinds';
+import { SEARCHED_COLLECTIONS } from '../../../functions/domain/search/searchableKinds';
 import { Chip } from '../../components/Chip';
 import { SPACE } from '../../constants/layout';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -8,7 +8,7 @@ import { useTranslation } from '../../hooks/useTranslation';
 export function KindFilter({ countByCollection, selectedCollection, onSelect }) {
   const { t } = useTranslation();
   const totalCount = Object.values(countByCollection).reduce((sum, count) => sum + count, 0);
-  const collections = Object.keys(SEARCHABLE_KINDS).filter(
+  const collections = SEARCHED_COLLECTIONS.filter(
     (collection) => countByCollection[collection] || collection === selectedCollection,
   );
   if (collections.length === 0) return null;

@@ -48,9 +48,13 @@ export function SearchResultRow({ result }) {
   }
 
   function handlePress() {
-    const [routeName, params] = getRoute(document);
+    const [routeName, params, options] = getRoute(document);
     Keyboard.dismiss();
-    navigation.navigate(routeName, hasTimestamp ? { ...params, startS: startSeconds } : params);
+    navigation.navigate(
+      routeName,
+      hasTimestamp ? { ...params, startS: startSeconds } : params,
+      options,
+    );
   }
 
   const kindName = t(`items.${collection}.name`);

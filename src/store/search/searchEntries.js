@@ -3,7 +3,11 @@
  * shard again, nothing is persisted, and the entries are collected with the state at sign-out.
  */
 import { createEntry } from '../../../functions/domain/search/rankEntries';
-import { listPassages, SEARCHABLE_KINDS } from '../../../functions/domain/search/searchableKinds';
+import {
+  listPassages,
+  SEARCHABLE_KINDS,
+  SEARCHED_COLLECTIONS,
+} from '../../../functions/domain/search/searchableKinds';
 import { selectIndex, selectList } from '../documents/selectors';
 import { EMPTY_SHARDED_MAP } from '../documents/shardedMap';
 
@@ -12,7 +16,7 @@ const PARENT_INDEX_NAMES = { checklistItems: 'byTask', comments: 'byTask' };
 
 const cacheByShard = new WeakMap();
 
-const getChildCollections = (collection) => SEARCHABLE_KINDS[collection].childCollections ?? [];
+const getChildCollections = (collection) => SEARCHABLE_KINDS[collection]?.childCollections ?? [];
 
 export function selectPassages(state, collection, document) {
   const children = {};
@@ -35,7 +39,7 @@ const createEntries = (state, collection, shard) =>
  */
 export function selectEntryLists(state, isOutOfTime = () => false) {
   const entryLists = [];
-  for (const collection of Object.keys(SEARCHABLE_KINDS)) {
+  for (const collection of SEARCHED_COLLECTIONS) {
     const childIndexes = getChildCollections(collection).map((name) =>
       selectIndex(state, name, PARENT_INDEX_NAMES[name]),
     );

@@ -1,14 +1,14 @@
 import { COLLECTION_REGISTRY } from '../../../functions/domain/collectionRegistry';
 import { describeMatch } from '../../../functions/domain/search/describeMatch';
 import { rankEntries } from '../../../functions/domain/search/rankEntries';
-import { SEARCHABLE_KINDS } from '../../../functions/domain/search/searchableKinds';
+import { SEARCHED_COLLECTIONS } from '../../../functions/domain/search/searchableKinds';
 import { parseQuery } from '../../../functions/domain/search/terms';
 import { selectIsDiscarded } from '../documents/selectors';
 import { selectIsLoading } from '../sync/syncSlice';
 import { selectEntryLists, selectPassages } from './searchEntries';
 
 export const selectIsContentLoading = (state) =>
-  Object.keys(SEARCHABLE_KINDS).some((collection) => selectIsLoading(state, collection));
+  SEARCHED_COLLECTIONS.some((collection) => selectIsLoading(state, collection));
 
 /** Hides the entries whose parent is in Trash. Each parent is looked up once. */
 function createVisibilityFilter(state) {

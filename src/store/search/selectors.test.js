@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { COLLECTION_REGISTRY } from '../../../functions/domain/collectionRegistry';
-import { SEARCHABLE_KINDS } from '../../../functions/domain/search/searchableKinds';
+import { SEARCHED_COLLECTIONS } from '../../../functions/domain/search/searchableKinds';
 import { ITEM_KINDS } from '../../constants/itemKinds';
 import { i18n } from '../../i18n';
 import { documentsChanged, documentsReducer } from '../documents/documentsReducer';
@@ -205,7 +205,7 @@ describe('kinds', () => {
     });
   });
 
-  test.each(Object.keys(SEARCHABLE_KINDS))('%s has a route and a filter label', (collection) => {
+  test.each(SEARCHED_COLLECTIONS)('%s has a route and a filter label', (collection) => {
     expect(ITEM_KINDS[collection].getRoute).toBeDefined();
     expect(i18n.get(`search.kinds.${collection}`)).toBeDefined();
   });
