@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../functions/domain/durations.js';
 import { toMeeting } from '../../functions/src/meetings/meetingTransactions.js';
 import { createColleagues, createTestMeeting, deliverQueuedMail } from '../support/meetings.js';
 import { buildRejection, setUpServer } from '../support/server.js';
@@ -167,4 +168,45 @@ test('an unreadable file is refused', async () => {
   await expect(previewFile('Not a calendar')).rejects.toMatchObject(
     buildRejection('unreadable_invitation'),
   );
+});
+
+test('a forwarded email and a forwarded invitation lose their prefixes', async () => {
+  const { draft } = await previewFile('Subject: RV: Re: Kickoff\r\n\r\nScope', 'mail.eml');
+  const { invitation } = await previewFile(buildIcs({ SUMMARY: 'FW: Kickoff' }));
+  expect([draft.title, invitation.title]).toEqual(['Kickoff', 'Kickoff']);
+});
+
+describe('a repeating invitation', () => {
+  // The server's clock stands at Wednesday 2027-01-13.
+  const SERIES = { DTSTART: '20261005T090000Z', RRULE: 'FREQ=WEEKLY' };
+  const NEXT_START = '2027-01-18T09:00:00.000Z';
+  const listSchedules = async () =>
+    (await listMeetings()).map(({ startAt, status }) => `${startAt} ${status}`).sort();
+
+  beforeEach(() => importFile(buildIcs(SERIES)));
+
+  test('imports as its next occurrence, once', async () => {
+    await importFile(buildIcs(SERIES));
+    expect(await listSchedules()).toEqual([`${NEXT_START} draft`]);
+  });
+
+  test('moves that occurrence when the series moves', async () => {
+    await importFile(buildIcs({ ...SERIES, SEQUENCE: 2, DTSTART: '20261006T090000Z' }));
+    expect(await listSchedules()).toEqual(['2027-01-19T09:00:00.000Z draft']);
+  });
+
+  test('is cancelled by the CANCEL of that occurrence', async () => {
+    await importFile(buildIcs({ method: 'CANCEL', 'RECURRENCE-ID': '20270118T090000Z' }));
+    expect(await listSchedules()).toEqual([`${NEXT_START} cancelled`]);
+  });
+
+  test('adds the following occurrence later, and a CANCEL then spares the past one', async () => {
+    server.advanceClock(7 * DAY_MS);
+    await importFile(buildIcs(SERIES));
+    await importFile(buildIcs({ method: 'CANCEL' }));
+    expect(await listSchedules()).toEqual([
+      `${NEXT_START} draft`,
+      '2027-01-25T09:00:00.000Z cancelled',
+    ]);
+  });
 });

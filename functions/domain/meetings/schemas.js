@@ -52,6 +52,8 @@ export const importedInvitationSchema = z.object({
   icsUid: z.string().min(1).max(MAX_ICS_UID_LENGTH),
   sequence: z.number(),
   recurrenceId: dateOrInstantSchema.nullable(),
+  // The original start of the occurrence that stands for a repeating invitation.
+  seriesOccurrenceAt: dateOrInstantSchema.nullable().default(null),
   isCancelled: z.boolean(),
   isReply: z.boolean(),
   title: titleSchema,

@@ -2,7 +2,12 @@ import { deriveId } from '../../domain/deriveId.js';
 import { buildDraft, buildInvitees } from '../../domain/meetings/buildDraft.js';
 import { MAX_ATTENDEE_COUNT } from '../../domain/meetings/collections.js';
 import { listAttendees, listInvitees } from '../../domain/meetings/participants.js';
-import { areMinutesClosed, getSentStatus, isImported } from '../../domain/meetings/status.js';
+import {
+  areMinutesClosed,
+  getSentStatus,
+  hasMeetingEnded,
+  isImported,
+} from '../../domain/meetings/status.js';
 import { createCallableError } from '../callables/createCallableError.js';
 import { computeKeyedHash } from '../computeKeyedHash.js';
 import { buildDocument, getDocumentReference } from '../sync/syncedWrites.js';
@@ -10,7 +15,8 @@ import { findColleagues } from './findColleagues.js';
 import { getMeetingReference, toMeeting, updateMeeting } from './meetingTransactions.js';
 import { normalizeDraft, normalizeInvitation } from './normalizeInvitation.js';
 
-const getOccurrenceAt = ({ recurrenceId, startAt }) => recurrenceId ?? startAt;
+const getOccurrenceAt = ({ recurrenceId, seriesOccurrenceAt, startAt }) =>
+  recurrenceId ?? seriesOccurrenceAt ?? startAt;
 
 const queryByIcsUid = ({ db }, member, { icsUid }) =>
   db
@@ -19,13 +25,21 @@ const queryByIcsUid = ({ db }, member, { icsUid }) =>
     .where('attendeeIds', 'array-contains', member.id)
     .where('icsUid', '==', icsUid);
 
-/** Prefers a meeting that Pauta sent, then an earlier import, then minutes of the same occurrence. */
-function findSameMeeting({ docs }, member, invitation) {
-  const meetings = docs.map(toMeeting);
+/**
+ * Prefers a meeting that Pauta sent, then the latest earlier import, then minutes of the same
+ * occurrence. An occurrence that has ended keeps its date and minutes when its series is imported again.
+ */
+function findSameMeeting(context, { docs }, member, invitation) {
+  const meetings = docs
+    .map(toMeeting)
+    .sort((first, second) => second.startAt.localeCompare(first.startAt));
   const ownMeetings = meetings.filter(({ organizerId }) => organizerId === member.id);
+  const isEarlierImport = (meeting) =>
+    meeting.source?.recurrenceId === invitation.recurrenceId &&
+    !(invitation.seriesOccurrenceAt && hasMeetingEnded(meeting, context.clock.now()));
   return (
     meetings.find((meeting) => !isImported(meeting)) ??
-    ownMeetings.find(({ source }) => source?.recurrenceId === invitation.recurrenceId) ??
+    ownMeetings.find(isEarlierImport) ??
     ownMeetings.find(
       ({ source, startAt }) => (source?.occurrenceAt ?? startAt) === getOccurrenceAt(invitation),
     )
@@ -44,10 +58,10 @@ function getOutcome(meeting, { isCancelled, isReply, sequence, startAt }) {
   return startAt && (sequence > knownSequence || meeting.trashedAt) ? 'update' : 'unchanged';
 }
 
-async function parseFile({ base64, fileName, timeZone }) {
+async function parseFile({ base64, fileName, timeZone }, nowMs) {
   const { parseInvitation } = await import('./parseInvitation.js');
   try {
-    return await parseInvitation(Buffer.from(base64, 'base64'), { fileName, timeZone });
+    return await parseInvitation(Buffer.from(base64, 'base64'), { fileName, timeZone, nowMs });
   } catch (error) {
     const reason = error.code === 'file_too_large' ? 'invitation_too_large' : error.code;
     throw createCallableError(reason, { status: 'invalid-argument' });
@@ -56,11 +70,11 @@ async function parseFile({ base64, fileName, timeZone }) {
 
 /** Saves nothing. Resolves to `{ draft }` or `{ invitation, outcome, meetingId }`, with `isTruncated`. */
 export async function previewInvitation(context, { data, member }) {
-  const parsedInvitation = await parseFile(data);
+  const parsedInvitation = await parseFile(data, context.clock.now());
   if (parsedInvitation.draft) return normalizeDraft(parsedInvitation, member);
   const preview = normalizeInvitation(parsedInvitation, { member, timeZone: data.timeZone });
   const matches = await queryByIcsUid(context, member, preview.invitation).get();
-  const meeting = findSameMeeting(matches, member, preview.invitation);
+  const meeting = findSameMeeting(context, matches, member, preview.invitation);
   return {
     ...preview,
     outcome: getOutcome(meeting, preview.invitation),
@@ -128,10 +142,13 @@ function buildUpdateChanges(context, transaction, meeting, invitation) {
   };
 }
 
-function createImportedMeeting(context, transaction, member, invitation) {
-  const { icsUid, recurrenceId, people } = invitation;
+/** `meetingCount` counts the member's meetings with the same UID. */
+function createImportedMeeting(context, transaction, member, { meetingCount, ...invitation }) {
+  const { icsUid, recurrenceId, seriesOccurrenceAt, people } = invitation;
+  // An update can move a meeting away from the occurrence that it was created for.
+  const occurrenceKey = seriesOccurrenceAt ? `${seriesOccurrenceAt}/${meetingCount}` : recurrenceId;
   // Keyed, because any member can test whether a meeting ID exists.
-  const keyParts = ['meeting', member.orgId, member.id, icsUid, recurrenceId];
+  const keyParts = ['meeting', member.orgId, member.id, icsUid, occurrenceKey];
   const meetingId = deriveId(computeKeyedHash(context, ...keyParts));
   const fields = { ...buildImportedFields(invitation), icsUid, invitees: buildInvitees(people) };
   transaction.create(
@@ -146,10 +163,13 @@ export async function importInvitation(context, { data, member }) {
   const invitation = { ...data, people: await markColleagues(context, member, data.people) };
   return context.db.runTransaction(async (transaction) => {
     const matches = await transaction.get(queryByIcsUid(context, member, invitation));
-    const meeting = findSameMeeting(matches, member, invitation);
+    const meeting = findSameMeeting(context, matches, member, invitation);
     const outcome = getOutcome(meeting, invitation);
     if (outcome === 'create') {
-      const meetingId = createImportedMeeting(context, transaction, member, invitation);
+      const meetingId = createImportedMeeting(context, transaction, member, {
+        ...invitation,
+        meetingCount: matches.size,
+      });
       return { outcome, meetingId };
     }
     if (outcome === 'update') {

@@ -9,20 +9,24 @@ import {
   MAX_ICS_UID_LENGTH,
   MAX_NAME_LENGTH,
 } from '../../domain/meetings/collections.js';
+import { collapseWhitespace } from '../../domain/text/collapseWhitespace.js';
 import { toStoredText } from '../toStoredText.js';
+import { removeSubjectPrefixes } from './removeSubjectPrefixes.js';
 
 const DEFAULT_TITLES = { en: 'Untitled meeting', es: 'Reunión sin título' };
 
 const normalizeText = (text, maxLength) => toStoredText((text ?? '').trim(), maxLength);
 
-function normalizeTexts({ title, location, description }, locale) {
+/** Outlook also writes the "FW:" of a forwarded invitation in its SUMMARY. */
+function normalizeTexts({ title: subject, location, description }, locale) {
+  const title = removeSubjectPrefixes(collapseWhitespace(subject ?? '').normalize('NFC'));
   const texts = {
-    title: normalizeText(title?.replace(/\s+/g, ' '), MAX_TITLE_LENGTH) || DEFAULT_TITLES[locale],
+    title: normalizeText(title, MAX_TITLE_LENGTH) || DEFAULT_TITLES[locale],
     location: normalizeText(location, MAX_LOCATION_LENGTH),
     agendaMd: normalizeText(description, MAX_AGENDA_LENGTH),
   };
   const isTruncated =
-    title?.length > MAX_TITLE_LENGTH ||
+    title.length > MAX_TITLE_LENGTH ||
     location?.length > MAX_LOCATION_LENGTH ||
     description?.length > MAX_AGENDA_LENGTH;
   return { texts, isTruncated };
@@ -58,6 +62,7 @@ export function normalizeInvitation(parsedInvitation, { member, timeZone }) {
     icsUid: getIcsUid(parsedInvitation),
     sequence: parsedInvitation.sequence,
     recurrenceId: parsedInvitation.recurrenceId,
+    seriesOccurrenceAt: parsedInvitation.seriesOccurrenceAt,
     isCancelled: parsedInvitation.isCancelled,
     isReply: ['REPLY', 'COUNTER', 'REFRESH'].includes(method),
     startAt: parsedInvitation.start,

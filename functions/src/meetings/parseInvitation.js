@@ -9,8 +9,8 @@ function isCalendarFile(buffer, fileName) {
   return /\.ics$/i.test(fileName) && !/^(From|MIME-Version|Received):/im.test(head);
 }
 
-async function parseFile(buffer, { fileName, timeZone }) {
-  if (isCalendarFile(buffer, fileName)) return readInvitation({ content: buffer }, timeZone);
+async function parseFile(buffer, { fileName, ...options }) {
+  if (isCalendarFile(buffer, fileName)) return readInvitation({ content: buffer }, options);
   const { readEmail } = await import('./invitationParsing/readEmail.js');
   const { calendarParts, title, body } = await readEmail(buffer);
   if (calendarParts.length === 0) return { draft: true, title, body };
@@ -19,7 +19,7 @@ async function parseFile(buffer, { fileName, timeZone }) {
   const errors = [];
   for (const calendarPart of calendarParts) {
     try {
-      return readInvitation(calendarPart, timeZone);
+      return readInvitation(calendarPart, options);
     } catch (error) {
       errors.push(error);
     }
@@ -29,11 +29,12 @@ async function parseFile(buffer, { fileName, timeZone }) {
 
 /**
  * Reads an .ics or .eml file. Returns the result of `readInvitation`, or `{ draft: true, title,
- * body }` for an email with no calendar part. Floating times are read in `timeZone`.
+ * body }` for an email with no calendar part. Floating times are read in `timeZone`. Without
+ * `nowMs`, a series gives its first occurrence.
  *
  * Throws an error whose `code` is `file_too_large` or `unreadable_invitation`.
  */
-export async function parseInvitation(buffer, { fileName, timeZone }) {
+export async function parseInvitation(buffer, { fileName, timeZone, nowMs = 0 }) {
   if (buffer.length > MAX_INVITATION_FILE_BYTE_COUNT) {
     throw createCalendarError(
       'file_too_large',
@@ -41,7 +42,7 @@ export async function parseInvitation(buffer, { fileName, timeZone }) {
     );
   }
   try {
-    return await parseFile(buffer, { fileName, timeZone });
+    return await parseFile(buffer, { fileName, timeZone, nowMs });
   } catch (error) {
     throw createCalendarError('unreadable_invitation', `Invalid invitation: ${error.message}`);
   }

@@ -53,6 +53,7 @@ describe('.ics', () => {
       uid: 'a',
       sequence: 2,
       recurrenceId: null,
+      seriesOccurrenceAt: null,
       isCancelled: false,
       title: 'Reunión',
       description: '1. Año\n2. Cierre',
@@ -182,5 +183,51 @@ test.each([
 test('a file above 20 MB is refused', async () => {
   await expect(parseFile('a.eml', Buffer.alloc(20 * 1024 * 1024 + 1))).rejects.toMatchObject({
     code: 'file_too_large',
+  });
+});
+
+describe('a series', () => {
+  const WEEKLY = [
+    'DTSTART;TZID=Europe/Madrid:20260907T100000',
+    'DURATION:PT1H',
+    'RRULE:FREQ=WEEKLY',
+  ];
+  const OVERRIDE = ['END:VEVENT', 'BEGIN:VEVENT', 'UID:a', 'RECURRENCE-ID:20270118T090000Z'];
+  const OPTIONS = {
+    fileName: 'a.ics',
+    timeZone: 'Europe/Madrid',
+    nowMs: Date.parse('2027-01-13T08:00Z'),
+  };
+
+  test.each([
+    ['its next occurrence, at its local time', WEEKLY, { start: '2027-01-18T09:00:00.000Z' }],
+    [
+      'no excluded occurrence',
+      [...WEEKLY, 'EXDATE:20270118T090000Z'],
+      { start: '2027-01-25T09:00:00.000Z' },
+    ],
+    [
+      'a moved occurrence, with its original start',
+      [...WEEKLY, 'SUMMARY:Weekly', ...OVERRIDE, 'DTSTART:20270119T150000Z', 'LOCATION:Room 2'],
+      {
+        title: 'Weekly',
+        location: 'Room 2',
+        start: '2027-01-19T15:00:00.000Z',
+        seriesOccurrenceAt: '2027-01-18T09:00:00.000Z',
+      },
+    ],
+    [
+      'today’s all-day occurrence',
+      ['DTSTART;VALUE=DATE:20260101', 'RRULE:FREQ=DAILY'],
+      { start: '2027-01-13' },
+    ],
+    [
+      'its last occurrence once it has ended',
+      ['DTSTART:20200106T090000Z', 'RRULE:FREQ=WEEKLY;COUNT=3'],
+      { start: '2020-01-20T09:00:00.000Z' },
+    ],
+  ])('gives %s', async (_, lines, expected) => {
+    const file = Buffer.from(buildInvitation('REQUEST', ...lines));
+    expect(await parseInvitation(file, OPTIONS)).toMatchObject(expected);
   });
 });

@@ -1,4 +1,5 @@
 import { decodeCalendar } from '../../icalendar/decodeCalendar.js';
+import { isRecurring } from '../../icalendar/groupSeries.js';
 import { createStepCounter } from '../../icalendar/limits.js';
 import {
   getText,
@@ -15,6 +16,7 @@ import {
   getEpochMs,
 } from '../../icalendar/readEvent.js';
 import { createIanaZone } from '../../icalendar/zones.js';
+import { findNextOccurrence } from './findNextOccurrence.js';
 
 const EMPTY_INTERVAL = { allDay: false, start: null, end: null };
 
@@ -52,22 +54,33 @@ function formatRecurrenceId({ recurrenceId, start }) {
   return formatDateValue(epochMs, recurrenceId.isDate);
 }
 
+function selectOccurrence(master, events, options) {
+  if (!master.start || master.recurrenceId || !isRecurring(master)) return undefined;
+  const overrides = events.filter(
+    ({ uid, recurrenceId, start }) => uid === master.uid && recurrenceId && start,
+  );
+  return findNextOccurrence({ master, overrides }, options);
+}
+
 /**
  * Describes the first series master in the iCalendar bytes `content`, or else the first event.
  * An absent property is null: a cancellation may have no title or dates. `recurrenceId` is set
- * when the invitation concerns only one occurrence of the series `uid`.
+ * when the invitation concerns only one occurrence of the series `uid`. A whole series has the
+ * dates of its next occurrence at `nowMs`, whose original start is `seriesOccurrenceAt`.
  */
-export function readInvitation({ content, charset }, timeZone) {
-  const { method, events } = readCalendar(decodeCalendar(content, charset), {
-    floatingZone: createIanaZone(timeZone),
-    countSteps: createStepCounter(),
-  });
+export function readInvitation({ content, charset }, { timeZone, nowMs }) {
+  const options = { floatingZone: createIanaZone(timeZone), countSteps: createStepCounter() };
+  const { method, events } = readCalendar(decodeCalendar(content, charset), options);
   const event = events.find(({ recurrenceId }) => !recurrenceId) ?? events[0];
   if (!event) throw new Error('Calendar has no VEVENT component');
   const { component, start, duration } = event;
   if (!start && hasProperty(component, 'DTSTART')) throw new Error('DTSTART is not a valid date');
   if (!start && !event.uid) throw new Error('VEVENT has neither DTSTART nor UID');
 
+  const occurrence = selectOccurrence(event, events, { ...options, nowMs });
+  const interval = occurrence?.interval ?? (start && computeInterval(start, duration));
+  const readText = (name) =>
+    (occurrence && getText(occurrence.event.component, name)) ?? getText(component, name);
   const [organizer] = listParticipants(component, 'ORGANIZER');
   const attendees = listParticipants(component, 'ATTENDEE');
   return {
@@ -75,11 +88,12 @@ export function readInvitation({ content, charset }, timeZone) {
     uid: event.uid,
     sequence: event.sequence,
     recurrenceId: formatRecurrenceId(event),
+    seriesOccurrenceAt: occurrence ? formatDateValue(occurrence.instanceId, start.isDate) : null,
     isCancelled: method === 'CANCEL' || event.isCancelled,
-    title: getText(component, 'SUMMARY'),
-    description: getText(component, 'DESCRIPTION'),
-    location: getText(component, 'LOCATION'),
-    ...(start ? formatInterval(computeInterval(start, duration)) : EMPTY_INTERVAL),
+    title: readText('SUMMARY'),
+    description: readText('DESCRIPTION'),
+    location: readText('LOCATION'),
+    ...(interval ? formatInterval(interval) : EMPTY_INTERVAL),
     timeZone: event.timeZone,
     organizerEmail: organizer?.email ?? null,
     organizerName: organizer?.name ?? null,

@@ -28,7 +28,7 @@ export const englishMeetingMessages = {
     fingerprint: 'Fingerprint %{fingerprint}',
     listFull: 'This list is full: it holds %{count} at most.',
     savingSendsNothing: 'Saving emails nobody. You choose when to send.',
-    quickAddPlaceholder: 'Supplier review tomorrow 10:00-10:45',
+    quickAddPlaceholder: 'Review with Jon tomorrow 10:00-10:45',
     takeMinutes: 'Take minutes',
     openMinutes: 'Open minutes',
     taskSource: 'From this meeting’s action items',
@@ -230,6 +230,10 @@ export const englishMeetingMessages = {
       open: 'Open meeting',
       draft: 'This email has no calendar invitation. Choose a time to save it as a draft.',
       truncated: 'Some of the text or attendees didn’t fit. The rest is in the original file.',
+      series: {
+        next: 'This invitation repeats, and only its next date is saved. After that date, import it again for the following one.',
+        last: 'This invitation repeated and has ended. Only its last date is saved.',
+      },
       actions: { create: 'Save meeting', update: 'Update meeting', cancel: 'Mark as cancelled' },
       outcomes: {
         create: 'It will be private to you. Nobody gets an email.',

@@ -28,7 +28,7 @@ export const spanishMeetingMessages = {
     fingerprint: 'Huella %{fingerprint}',
     listFull: 'La lista está llena: admite %{count} como máximo.',
     savingSendsNothing: 'Al guardar no se envía ningún correo. Tú decides cuándo enviar.',
-    quickAddPlaceholder: 'Revisión con el proveedor mañana de 10 a 11',
+    quickAddPlaceholder: 'Revisión con Jon mañana de 10 a 11',
     takeMinutes: 'Levantar acta',
     openMinutes: 'Abrir el acta',
     taskSource: 'De las acciones de esta reunión',
@@ -243,6 +243,10 @@ export const spanishMeetingMessages = {
       draft: 'Este correo no trae una invitación. Elige una hora para guardarlo como borrador.',
       truncated:
         'Parte del texto o de los asistentes no cabe. El resto sigue en el archivo original.',
+      series: {
+        next: 'Esta invitación se repite y solo se guarda su próxima fecha. Cuando pase, vuelve a importarla para tener la siguiente.',
+        last: 'Esta invitación se repetía y ya ha terminado. Solo se guarda su última fecha.',
+      },
       actions: {
         create: 'Guardar la reunión',
         update: 'Actualizar la reunión',

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { hasMeetingEnded } from '../../../../functions/domain/meetings/status';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card, RowGroup } from '../../../components/Card';
@@ -11,6 +12,7 @@ import { SPACE } from '../../../constants/layout';
 import { useDocument } from '../../../hooks/useDocuments';
 import { useRequest } from '../../../hooks/useRequest';
 import { useTranslation } from '../../../hooks/useTranslation';
+import { selectNow } from '../../../store/device/deviceSlice';
 import { callAfterSync } from '../../../store/meetings/requestThunks';
 import { MeetingSummary } from '../MeetingSummary';
 import { PersonRow } from '../PersonRow';
@@ -23,6 +25,8 @@ export function MeetingImportScreen({ navigation, route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const existingMeeting = useDocument('meetings', meetingId);
+  const now = useSelector(selectNow);
+  const hasEnded = invitation.endAt && hasMeetingEnded(invitation, now);
   const changesMeeting = SAVING_OUTCOMES.includes(outcome);
   // A cancellation can come with no title or dates.
   const shownMeeting = outcome === 'cancel' ? (existingMeeting ?? invitation) : invitation;
@@ -61,6 +65,13 @@ export function MeetingImportScreen({ navigation, route }) {
           icon="information-outline"
           message={t(`meetings.import.outcomes.${outcome}`)}
         />
+        {invitation.seriesOccurrenceAt && ['create', 'update'].includes(outcome) ? (
+          <Banner
+            tone="warning"
+            icon="repeat"
+            message={t(`meetings.import.series.${hasEnded ? 'last' : 'next'}`)}
+          />
+        ) : null}
         {isTruncated ? <Banner tone="warning" message={t('meetings.import.truncated')} /> : null}
         {shownMeeting.startAt ? (
           <Card isPadded>
