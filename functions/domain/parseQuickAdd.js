@@ -29,8 +29,9 @@ function addFields(fields, value) {
  * clock of `timeZone`, and an `endTime` that is not after `time` is on the next day.
  * `matches` lists what was read as `{ kind, start, end }`, with offsets into `text` and a `kind` of
  * `date`, `time`, `recurrence`, `tag` or `priority`. Pass one in `ignoredRanges` to keep it as text.
+ * With `matchKinds`, a phrase of any other kind stays in the title.
  */
-export function parseQuickAdd(text, { now, timeZone, locale, ignoredRanges = [] }) {
+export function parseQuickAdd(text, { now, timeZone, locale, ignoredRanges = [], matchKinds }) {
   const tokens = tokenize(text);
   for (const token of tokens) {
     token.isIgnored = ignoredRanges.some(
@@ -46,7 +47,8 @@ export function parseQuickAdd(text, { now, timeZone, locale, ignoredRanges = [] 
   let index = 0;
   while (index < tokens.length) {
     const phrase = findPhrase(tokens, index, context);
-    if (phrase && addFields(fields, phrase.value)) {
+    const isReadable = phrase && (matchKinds?.includes(phrase.kind) ?? true);
+    if (isReadable && addFields(fields, phrase.value)) {
       const phraseTokens = tokens.slice(index, phrase.endIndex);
       for (const token of phraseTokens) token.matchKind = phrase.kind;
       matches.push({ kind: phrase.kind, start: tokens[index].start, end: phraseTokens.at(-1).end });

@@ -80,6 +80,21 @@ describe('a confirm card', () => {
     });
   });
 
+  test('puts the task in the project that the command names', async () => {
+    const member = await server.createMember();
+    const projectId = await server.addDocument(member, 'projects', { name: 'Office move' });
+    const app = await openAssistant(member);
+    await sendMessage(app, 'Create task call movers in office move');
+    await app.findByText('Call movers');
+    await app.pressText('Confirm');
+
+    await waitUntil(async () =>
+      expect(await listDocuments(member, 'tasks')).toMatchObject([
+        { title: 'Call movers', projectId },
+      ]),
+    );
+  });
+
   test('creates nothing when it is dismissed', async () => {
     const member = await server.createMember();
     const app = await openAssistant(member);

@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '../fields.js';
+import { readAttendeeNames } from '../meetings/resolveAttendees.js';
 import { parseQuickAdd } from '../parseQuickAdd.js';
 import { NUMBERS } from '../quickAdd/vocabulary.js';
 import { MAX_DESCRIPTION_LENGTH } from '../tasks/collections.js';
@@ -11,6 +12,7 @@ const COURTESY =
   "(?:(?:please|por favor|(?:can|could|would) you|(?:me )?(?:puedes|podr[ií]as)|i (?:want|need) to|i['’]d like to|let['’]s|quiero|necesito|hey|ok|okay|oye|vale|and|y|also|tambi[eé]n|now|ahora)[, ]+)*";
 const CREATE_VERB =
   '(?:create|add|make|set up|set|new|cr[eé]a(?:r|me)?|a[nñ][aá]d(?:e|ir|eme)|agrega(?:r)?|ap[uú]nta(?:r|me)?|an[oó]ta(?:r|me)?|pon(?:er|me)?|haz|nuev[ao])';
+const ADD_VERB = '(?:add|put|a[nñ][aá]d(?:e|ir|eme)|agrega(?:r)?|pon(?:er)?)';
 const SCHEDULE_VERB =
   '(?:schedule|book|arrange|organi[sz]e|programa(?:r|me)?|agenda(?:r|me)?|convoca(?:r)?|organiza(?:r)?|fija(?:r)?|monta(?:r)?)';
 const ARTICLE = '(?:(?:me )?(?:an?|una?|another|otra) )';
@@ -26,6 +28,7 @@ const TASK_PATTERNS = [
   `${CREATE_VERB} ${ARTICLE}?(?:la )?${NEW}(?:task|to-?do|reminder|tarea|recordatorio)${WORD_END}(.*)`,
   `(?:remind me|recu[eé]rdame|recordarme) (?!${QUESTION_WORD}${WORD_END})(.*)`,
   `(?:add|put|a[nñ]ade|a[nñ]adir|agrega) (.+?) (?:to|on|a) (?:my|the|mis?|las?) (?:tasks?|to-?do|list|tareas|lista)(?: list| de tareas)?${WORD_END}(.*)`,
+  `${ADD_VERB} (.+ (?:to|in|al|en el) (?:.+ )?(?:project|proyecto)${WORD_END}.*)`,
   '(?:task|to-?do|tarea): (.*)',
   '(?:ap[uú]nta(?:me)?|an[oó]ta(?:me)?) (?!una reuni[oó]n)(.*)',
 ].map(createPattern);
@@ -42,6 +45,11 @@ const MEETING_PATTERNS = [
   '(?:schedule|book|programa|convoca) (?:the|la|el) (.*)',
 ].map(createPattern);
 
+/** "Meeting with Jon" is a command only when it has a time and asks nothing. */
+const VERBLESS_MEETING_PATTERN = createPattern(
+  `(?!.*\\?)((?:${MEETING_NOUN}|meet|reunirme|quedar) (?:.+ )?(?:with|con) .*)`,
+);
+
 /** Requests to change an item, or to create one of a kind that has no confirm card. */
 const UNSUPPORTED_PATTERNS = [
   `${CREATE_VERB} ${ARTICLE}${NEW}(?:note|project|event|script|nota|proyecto|evento|gui[oó]n)${WORD_END}`,
@@ -52,11 +60,9 @@ const UNSUPPORTED_PATTERNS = [
 ].map(createPattern);
 
 const TITLE_PREFIX_PATTERN =
-  /^(?:to|for|about|that says|that|called|named|titled|para|de|que diga|que|titulada|llamada(?! (?:al?|con|de) ))(?: |$)/i;
+  /^(?!(?:to|for|para) (?:(?:the|el) )?(?:project|proyecto) )(?:to|for|about|that says|that|called|named|titled|para|de|que diga|que|titulada|llamada(?! (?:al?|con|de) ))(?: |$)/i;
 const DURATION_PATTERN =
   /\b(?:(?:for|de|durante) )?(?<!(?:in|en|las?|at) |[:.\d])(half an|media|an?|\d{1,3}|una|dos|tres|one|two|three)[ -](hours?|horas?|minutes?|minutos|mins?)\b/i;
-const ATTENDEES_PATTERN =
-  /(?:^| )(?:with|con) (.+?)(?= (?:about|to|on|for|re|regarding|in|at|called|sobre|para|por|acerca|en) |$)/i;
 const GENERIC_HEAD_PATTERN = new RegExp(
   `^${MEETING_NOUN}(?:[:,]| (?:about|to discuss|to|on|for|re|regarding|called|sobre|para hablar del?|para|acerca del?))(?: (?:the|el|la|los|las))? (?=.)`,
   'iu',
@@ -72,12 +78,16 @@ function matchCommand(text, patterns) {
     .replace(/,? (?:please|por favor)$/i, '');
 }
 
-const toTitle = (text) =>
+export const isAddCommand = (text) => createPattern(`${ADD_VERB} `).test(text.normalize('NFC'));
+
+export const removeTitlePrefix = (text) => text.replace(TITLE_PREFIX_PATTERN, '');
+
+export const toTitle = (text) =>
   (text.charAt(0).toUpperCase() + text.slice(1)).slice(0, MAX_TITLE_LENGTH).trim();
 
 function readTask(text, options) {
   const { title, date, time, recurrenceRule, tags, priority } = parseQuickAdd(text, options);
-  const fullTitle = title.replace(TITLE_PREFIX_PATTERN, '');
+  const fullTitle = removeTitlePrefix(title);
   // Text that does not fit in the title is kept whole.
   const description =
     fullTitle.length > MAX_TITLE_LENGTH ? fullTitle.slice(0, MAX_DESCRIPTION_LENGTH) : '';
@@ -97,8 +107,7 @@ function readMeeting(text, options) {
   const { title, date, time, endTime } = parseQuickAdd(text.replace(DURATION_PATTERN, ''), options);
   const rangeMinutes =
     endTime && (toMinutes(endTime) - toMinutes(time) + DAY_MINUTES) % DAY_MINUTES;
-  const [attendeesText = '', names = ''] = title.match(ATTENDEES_PATTERN) ?? [];
-  const subject = title.replace(attendeesText, '');
+  const { names, subject } = readAttendeeNames(title);
   const isGeneric = new RegExp(`^${MEETING_NOUN}$`, 'iu').test(subject);
   return {
     title: toTitle(isGeneric ? title : subject.replace(GENERIC_HEAD_PATTERN, '')),
@@ -107,7 +116,7 @@ function readMeeting(text, options) {
     durationMinutes:
       rangeMinutes ||
       (durationMatch ? readDurationMinutes(durationMatch) : DEFAULT_DURATION_MINUTES),
-    attendeeNames: names.split(/\s*,\s*(?:(?:and|y|e) )?| (?:and|y|e|&) /i).filter(Boolean),
+    attendeeNames: names,
   };
 }
 
@@ -122,6 +131,9 @@ export function readCommand(text, options) {
   const meetingText = matchCommand(line, MEETING_PATTERNS);
   if (meetingText !== undefined)
     return { collection: 'meetings', fields: readMeeting(meetingText, options) };
+  const verblessText = matchCommand(line, [VERBLESS_MEETING_PATTERN]);
+  const meeting = verblessText && readMeeting(verblessText, options);
+  if (meeting?.time) return { collection: 'meetings', fields: meeting };
   const obligationText = matchCommand(line, [OBLIGATION_PATTERN]);
   const fields = obligationText && readTask(obligationText, options);
   return fields?.date ? { collection: 'tasks', fields } : null;

@@ -63,6 +63,11 @@ test.each([
   ],
   ['convoca una reunión de media hora el lunes', { date: '2027-01-18', durationMinutes: 30 }],
   ['Schedule the budget review for Friday at 10', { title: 'Budget review', date: '2027-01-15' }],
+  ['meeting with Jon tomorrow at 10', { title: 'Meeting with Jon', attendeeNames: ['Jon'] }],
+  [
+    'reunión mañana a las 10 con Jon: presupuesto',
+    { title: 'Presupuesto', attendeeNames: ['Jon'] },
+  ],
   ['set up a meeting in 2 hours', { time: '02:30', durationMinutes: 60 }],
 ])('"%s" proposes a meeting', (message, fields) => {
   expect(readMessage(message)).toMatchObject({ type: 'command', collection: 'meetings', fields });

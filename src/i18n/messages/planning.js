@@ -7,6 +7,8 @@ export const planningMessages = {
       keepAsText: 'Keep as text: %{label}',
       added: 'Added to %{name}',
       chooseProject: 'Project: %{name}',
+      attendees: 'Attendees. Nobody is invited until you send the invitations.',
+      chooseAttendee: '“%{name}” could be more than one person. Choose who attends.',
     },
     tasks: { moved: 'Task moved' },
     due: {
@@ -55,6 +57,8 @@ export const planningMessages = {
       keepAsText: 'Dejar como texto: %{label}',
       added: 'Añadida a %{name}',
       chooseProject: 'Proyecto: %{name}',
+      attendees: 'Asistentes. No se invita a nadie hasta que envíes las invitaciones.',
+      chooseAttendee: '«%{name}» puede ser más de una persona. Elige quién asiste.',
     },
     tasks: { moved: 'Tarea movida' },
     due: {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { MAX_TITLE_LENGTH } from '../../../functions/domain/fields';
+import { parseQuickAdd } from '../../../functions/domain/parseQuickAdd';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
@@ -12,20 +13,22 @@ import { useTranslation } from '../../hooks/useTranslation';
 import { HighlightedInput } from './HighlightedInput';
 import { QUICK_ADD_KINDS } from './kinds';
 import { ParsedChips } from './ParsedChips';
-import { useQuickAddText } from './useQuickAddText';
+import { useParsedText } from './useParsedText';
 
 function QuickAddForm({ defaults, navigation, onDirtyChange, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [collection, setCollection] = useState(defaults.collection ?? 'tasks');
   const [options, setOptions] = useState(defaults);
-  const { matchKinds, placeholderKey, Destination, create } = QUICK_ADD_KINDS[collection];
-  const { text, parsed, changeText, ignoreMatches } = useQuickAddText(matchKinds);
+  const [text, setText] = useState('');
+  const { matchKinds, placeholderKey, Details, Destination, create } = QUICK_ADD_KINDS[collection];
+  const { parsed, ignoreMatches } = useParsedText(text, parseQuickAdd, matchKinds);
   const isTooLong = parsed.title.length > MAX_TITLE_LENGTH;
   const canAdd = parsed.title !== '' && !isTooLong;
+  const changeOptions = (changes) => setOptions({ ...options, ...changes });
 
   function handleChangeText(newText) {
-    changeText(newText);
+    setText(newText);
     onDirtyChange(newText.trim() !== '');
   }
 
@@ -62,15 +65,11 @@ function QuickAddForm({ defaults, navigation, onDirtyChange, onClose }) {
         onSubmitEditing={handleAdd}
       />
       <ParsedChips text={text} parsed={parsed} onIgnore={ignoreMatches} />
+      {Details ? <Details parsed={parsed} options={options} onChange={changeOptions} /> : null}
       {isTooLong ? <Banner message={t('validation.tooLong', { count: MAX_TITLE_LENGTH })} /> : null}
       <View style={styles.actions}>
         <View style={styles.destination}>
-          {Destination ? (
-            <Destination
-              options={options}
-              onChange={(changes) => setOptions({ ...options, ...changes })}
-            />
-          ) : null}
+          {Destination ? <Destination options={options} onChange={changeOptions} /> : null}
         </View>
         <Button isCompact label={t('common.add')} disabled={!canAdd} onPress={handleAdd} />
       </View>

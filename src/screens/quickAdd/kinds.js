@@ -8,6 +8,7 @@ import { taskQuickAddKind } from '../tasks/quickAddKind';
  *
  * - `matchKinds`: the kinds of phrase that it reads. Any other stays in the title.
  * - `placeholderKey`: the translation of an example.
+ * - `Details`: optional content below the chips, with props `{ parsed, options, onChange }`.
  * - `Destination`: optional control beside the Add button, with props `{ options, onChange }`.
  * - `create({ parsed, options, t, navigation })`: returns a thunk. `parsed` is the result of
  *   `parseQuickAdd`, and `options` starts as the sheet's `defaults`.

@@ -5,12 +5,13 @@ import {
 } from '../../../functions/domain/meetings/collections';
 import { listActionItems, listAgreements } from '../../../functions/domain/meetings/entries';
 import { buildScheduleFields } from '../../../functions/domain/tasks/dueDates';
+import { ACTION_ITEM_MATCH_KINDS } from '../../../functions/domain/tasks/parseActionText';
 import { getLastPosition } from '../../../functions/domain/tasks/positions';
 import { findAssignee } from '../../../functions/domain/voice/findAssignee';
 import { applyUndoableEdits, buildUpdateEdit } from '../documents/edits';
 import { selectList } from '../documents/selectors';
 import { showToast } from '../toasts/toastsSlice';
-import { parseActionText } from './parseActionText';
+import { parseSpokenAction } from './parseSpokenAction';
 
 /** Speech is plain text, so it must not read as Markdown in the minutes. */
 const toMinutesLine = ({ text }) =>
@@ -35,7 +36,10 @@ export function listOpenProposals(meeting, recordings) {
 
 /** Returns the `text`, `dueAt` and `assignee` of the action item that `proposal` would become. */
 export function describeActionItem(proposal, { participants, timeZone }) {
-  const { title, schedule } = parseActionText(proposal.voiceNote, proposal.text, timeZone);
+  const { title, schedule } = parseSpokenAction(proposal.voiceNote, proposal.text, {
+    timeZone,
+    matchKinds: ACTION_ITEM_MATCH_KINDS,
+  });
   return {
     text: title,
     dueAt: buildScheduleFields(schedule, timeZone).dueAt,

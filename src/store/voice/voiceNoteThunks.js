@@ -7,7 +7,7 @@ import { applyUndoableEdits, buildCreateEdit } from '../documents/edits';
 import { selectTimeZone } from '../session/selectors';
 import { selectColumn } from '../tasks/selectors';
 import { showToast } from '../toasts/toastsSlice';
-import { parseActionText } from './parseActionText';
+import { parseSpokenAction } from './parseSpokenAction';
 import { retryUpload } from './recordingThunks';
 import { selectUploads } from './voiceSlice';
 
@@ -29,13 +29,14 @@ export const retryVoiceNote =
 /** Adds a proposed action item to the Inbox. The task has the proposal's ID. */
 export const addProposedTask = (voiceNote, proposal) => (dispatch, getState) => {
   const state = getState();
-  const { title, schedule } = parseActionText(voiceNote, proposal.text, selectTimeZone(state));
+  const timeZone = selectTimeZone(state);
+  const { title, schedule } = parseSpokenAction(voiceNote, proposal.text, { timeZone });
   const edit = buildCreateEdit('tasks', proposal.id, {
     title,
     projectId: INBOX_PROJECT_ID,
     status: 'todo',
     position: getLastPosition(selectColumn(state, INBOX_PROJECT_ID, 'todo')),
-    ...buildScheduleFields(schedule, selectTimeZone(state)),
+    ...buildScheduleFields(schedule, timeZone),
   });
   dispatch(applyUndoableEdits([edit], { messageKey: 'voice.taskAdded' }));
 };

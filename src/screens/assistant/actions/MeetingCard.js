@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { z } from 'zod';
-import { resolveAttendees } from '../../../../functions/domain/assistant/resolveAttendees';
 import { fromSchedule, scheduleSchema } from '../../../../functions/domain/calendar/schedule';
 import { titleSchema } from '../../../../functions/domain/fields';
+import { resolveAttendees } from '../../../../functions/domain/meetings/resolveAttendees';
 import { Badge } from '../../../components/Badge';
 import { Banner } from '../../../components/Banner';
 import { ScheduleFields } from '../../../components/ScheduleFields';

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { z } from 'zod';
+import { resolveProject } from '../../../../functions/domain/assistant/resolveProject';
 import { fromLocalDateTime } from '../../../../functions/domain/dates';
 import { titleSchema } from '../../../../functions/domain/fields';
 import { INBOX_PROJECT_ID } from '../../../../functions/domain/tasks/collections';
@@ -9,6 +11,7 @@ import { ChoiceRow } from '../../../components/ScheduleFields';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useRecurrenceLabel } from '../../../hooks/useRecurrenceLabel';
 import { useTranslation } from '../../../hooks/useTranslation';
+import { selectActiveProjects } from '../../../store/tasks/selectors';
 import { DueSheet } from '../../tasks/detail/DueSheet';
 import { PriorityBadge } from '../../tasks/PriorityBadge';
 import { ProjectSheet } from '../../tasks/ProjectSheet';
@@ -62,7 +65,13 @@ function TaskFields({ values, onChange }) {
 
 export function TaskCard({ message }) {
   const { getRecurrenceLabel } = useRecurrenceLabel();
-  const [values, setValues] = useState({ ...message.intent.fields, projectId: INBOX_PROJECT_ID });
+  const { fields } = message.intent;
+  const projects = useSelector(selectActiveProjects);
+  const [editedValues, setEditedValues] = useState(null);
+  const values = editedValues ?? {
+    ...fields,
+    ...resolveProject({ command: message.question, title: fields.title }, projects),
+  };
   const { projectId, recurrenceRule, priority, tags } = values;
   const dueText = useDueText(values);
   const projectName = useProjectName(projectId);
@@ -89,7 +98,7 @@ export function TaskCard({ message }) {
       values={values}
       Fields={TaskFields}
       badges={badges}
-      onChange={setValues}
+      onChange={setEditedValues}
     />
   );
 }

@@ -1,9 +1,14 @@
 import { useEffect } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { toLocalDateTime } from '../../../../functions/domain/dates';
 import { MAX_TITLE_LENGTH } from '../../../../functions/domain/fields';
 import { actionItemSchema } from '../../../../functions/domain/meetings/collections';
+import { buildScheduleFields } from '../../../../functions/domain/tasks/dueDates';
+import {
+  ACTION_ITEM_MATCH_KINDS,
+  parseActionText,
+} from '../../../../functions/domain/tasks/parseActionText';
 import { Button } from '../../../components/Button';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { FormField } from '../../../components/FormField';
@@ -13,6 +18,8 @@ import { SPACE } from '../../../constants/layout';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useTranslation } from '../../../hooks/useTranslation';
+import { ParsedChips } from '../../quickAdd/ParsedChips';
+import { useParsedText } from '../../quickAdd/useParsedText';
 import { DateChoices } from '../../tasks/DateChoices';
 
 const formSchema = actionItemSchema.pick({ text: true, assigneeId: true, dueAt: true });
@@ -28,13 +35,26 @@ function ActionItemForm({ actionItem, participants, onSubmit, onClose, onDirtyCh
   const { field: assigneeField } = useController({ control, name: 'assigneeId' });
   const { field: dueField } = useController({ control, name: 'dueAt' });
   const { timeZone } = useDateFormat();
-  const dueDate = dueField.value && toLocalDateTime(dueField.value, timeZone).date;
+  const typedText = useWatch({ control, name: 'text' });
+  const { parsed, ignoreMatches } = useParsedText(
+    typedText,
+    parseActionText,
+    ACTION_ITEM_MATCH_KINDS,
+  );
+  const typedDueAt = buildScheduleFields(parsed.schedule, timeZone).dueAt;
+  const shownDueAt = typedDueAt ?? dueField.value;
+  const dueDate = shownDueAt && toLocalDateTime(shownDueAt, timeZone).date;
   useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
   const submitForm = handleSubmit((fields) => {
     onClose();
-    onSubmit(fields);
+    onSubmit(typedDueAt ? { ...fields, text: parsed.title, dueAt: typedDueAt } : fields);
   });
+
+  function changeDueDate(date) {
+    ignoreMatches(parsed.matches);
+    dueField.onChange(date);
+  }
 
   return (
     <View style={styles.form}>
@@ -45,6 +65,13 @@ function ActionItemForm({ actionItem, participants, onSubmit, onClose, onDirtyCh
         maxLength={MAX_TITLE_LENGTH}
         autoFocus={text === ''}
       />
+      {typedDueAt ? (
+        <ParsedChips
+          text={typedText}
+          parsed={{ ...parsed.schedule, matches: parsed.matches }}
+          onIgnore={ignoreMatches}
+        />
+      ) : null}
       <Text variant="labelMedium">{t('meetings.actionItems.assignee')}</Text>
       <ChipGroup>
         {participants
@@ -60,13 +87,13 @@ function ActionItemForm({ actionItem, participants, onSubmit, onClose, onDirtyCh
           ))}
       </ChipGroup>
       <Text variant="labelMedium">{t('meetings.actionItems.dueDate')}</Text>
-      <DateChoices date={dueDate} onChange={dueField.onChange} />
+      <DateChoices date={dueDate} onChange={changeDueDate} />
       {dueDate ? (
         <Button
           variant="text"
           isCompact
           label={t('meetings.actionItems.clearDate')}
-          onPress={() => dueField.onChange(null)}
+          onPress={() => changeDueDate(null)}
         />
       ) : null}
       <Button label={t('common.save')} onPress={submitForm} />

@@ -1,7 +1,18 @@
 import { emailSchema } from '../fields.js';
-import { foldText } from '../search/foldText.js';
+import { listWords } from '../text/listWords.js';
 
-const splitWords = (text) => foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+const ATTENDEES_PATTERN =
+  /(?:^| )(?:with|con) (.+?)(?= (?:about|to|on|for|re|regarding|in|at|called|sobre|para|por|acerca|en|[-–—]) |:| \(|$)/i;
+const NAME_SEPARATOR_PATTERN = /\s*,\s*(?:(?:and|y|e) )?| (?:and|y|e|&) /i;
+
+/** Returns the `names` after "with" or "con" in `title`, and the `subject` that is left. */
+export function readAttendeeNames(title) {
+  const [attendeesText = '', namesText = ''] = title.match(ATTENDEES_PATTERN) ?? [];
+  return {
+    names: namesText.split(NAME_SEPARATOR_PATTERN).filter(Boolean),
+    subject: title.replace(attendeesText, ''),
+  };
+}
 
 function findCandidates(name, colleagues) {
   const email = emailSchema.safeParse(name).data;
@@ -10,9 +21,9 @@ function findCandidates(name, colleagues) {
       colleagues.find((person) => person.email === email) ?? { email, name: null, memberId: null },
     ];
   }
-  const words = splitWords(name);
+  const words = listWords(name);
   return colleagues.filter((person) => {
-    const personWords = splitWords(person.name ?? person.email.split('@')[0]);
+    const personWords = listWords(person.name ?? person.email.split('@')[0]);
     return words.length > 0 && words.every((word) => personWords.includes(word));
   });
 }
