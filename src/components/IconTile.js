@@ -1,16 +1,17 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS } from '../constants/layout';
 import { Icon } from './Icon';
 
-export function IconTile({ icon, tone = 'neutral' }) {
+export const IconTile = memo(function IconTile({ icon, tone = 'neutral' }) {
   const { foreground, background } = useTheme().tones[tone];
   return (
     <View style={[styles.tile, { backgroundColor: background }]}>
       <Icon name={icon} color={foreground} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

@@ -2,6 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { ACTION_BUTTON_CLEARANCE, SPACE } from '../constants/layout';
 
+const DISABLED = { disabled: true };
+
 const getId = (item) => item.id;
 
 /** A virtualized list with the screen margin. Rows are recycled, so they keep no state of their own. */
@@ -10,7 +12,7 @@ export function List(props) {
     <FlashList
       keyExtractor={getId}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={DISABLED}
       contentContainerStyle={styles.content}
       {...props}
     />
