@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -55,9 +55,12 @@ function Page({ index, position, isCurrent, setsHeight, children }) {
 
 /** Renders the current page and one on each side. The current one sets the height, unless `fillsParent`. */
 export function PageStrip({ paging: { pageIndex, position }, renderPage, fillsParent = false }) {
+  // The first frame has only the current page.
+  const hasAdjacentPages = useDeferredValue(true, false);
+  const indexes = hasAdjacentPages ? [pageIndex - 1, pageIndex, pageIndex + 1] : [pageIndex];
   return (
     <View style={[styles.strip, fillsParent && styles.fill]}>
-      {[pageIndex - 1, pageIndex, pageIndex + 1].map((index) => (
+      {indexes.map((index) => (
         <Page
           key={index}
           index={index}
