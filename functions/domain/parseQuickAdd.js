@@ -7,6 +7,9 @@ import { tokenize } from './quickAdd/tokenize.js';
 import { MAX_TAG_COUNT } from './tasks/collections.js';
 import { hasTag } from './tasks/tags.js';
 
+/** A longer text is all title: it is parsed on each keystroke, and no title of that size is valid. */
+const MAX_PARSED_LENGTH = 2000;
+
 /** Adds a phrase's `value` to `fields`. Returns false when the phrase has to stay in the title. */
 function addFields(fields, value) {
   if (value === UNREAD) return false;
@@ -45,7 +48,7 @@ export function parseQuickAdd(text, { now, timeZone, locale, ignoredRanges = [],
   const matches = [];
 
   let index = 0;
-  while (index < tokens.length) {
+  while (index < tokens.length && text.length <= MAX_PARSED_LENGTH) {
     const phrase = findPhrase(tokens, index, context);
     const isReadable = phrase && (matchKinds?.includes(phrase.kind) ?? true);
     if (isReadable && addFields(fields, phrase.value)) {

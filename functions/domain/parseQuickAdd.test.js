@@ -161,6 +161,11 @@ test('tags are composed and deduplicated', () => {
   expectPhrase('#Disen\u0303o #q1-2027 #diseño', { tags: ['Diseño', 'q1-2027'] });
 });
 
+test('a text over 2,000 characters is all title', () => {
+  const text = `${'a'.repeat(1992)} tomorrow`;
+  expect(parseText(text)).toMatchObject({ title: text, date: null });
+});
+
 test('tags past the count limit stay in the title', () => {
   const text = Array.from({ length: 21 }, (_, index) => `#t${index}`).join(' ');
   expect(parseText(text).title).toBe('#t20');

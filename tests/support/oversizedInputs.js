@@ -88,6 +88,32 @@ const FEED_INPUTS = {
   ],
 };
 
+const createEmail = (contentType, body) =>
+  toUpload('a.eml', `Subject: Plan\r\nContent-Type: ${contentType}\r\n\r\n${body}`);
+
+const INVITATION_INPUTS = {
+  'an invitation of 23 MB': ['invitation_too_large', () => toUpload('a.ics', 'a'.repeat(23 * MIB))],
+  'an invitation nested a million deep': [
+    'unreadable_invitation',
+    () => toUpload('a.ics', 'BEGIN:VALARM\n'.repeat(MIB)),
+  ],
+  'an email of 6 million lines': [
+    'unreadable_invitation',
+    () => createEmail('text/plain', 'a \n'.repeat(6 * MIB)),
+  ],
+  'an email of 3 million nested HTML elements': [
+    'unreadable_invitation',
+    () => createEmail('text/html', '<div>'.repeat(3 * MIB)),
+  ],
+  'an email attached to itself 1,000 times': [
+    'unreadable_invitation',
+    () => {
+      const header = 'Content-Type: message/rfc822\nContent-Disposition: attachment\n\n';
+      return toUpload('a.eml', `${header.repeat(1000)}Subject: Plan\n\nText`);
+    },
+  ],
+};
+
 const INPUTS_BY_CALLABLE = {
   importScript: IMPORT_INPUTS,
   addCalendarSource: FEED_INPUTS,
@@ -98,12 +124,7 @@ const INPUTS_BY_CALLABLE = {
       () => createScript('a\n\n---\n\n'.repeat(30_000)),
     ],
   },
-  previewInvitation: {
-    'an invitation of 23 MB': [
-      'invitation_too_large',
-      () => toUpload('a.ics', 'a'.repeat(23 * MIB)),
-    ],
-  },
+  previewInvitation: INVITATION_INPUTS,
   inviteMembers: {
     'a million addresses': [
       'invalid_input',
@@ -124,6 +145,9 @@ const INPUTS_BY_CALLABLE = {
       'invalid_input',
       () => ({ messageId: 'a', text: 'a '.repeat(15 * MIB), timeZone: MEMBER.timeZone }),
     ],
+  },
+  findRelatedItems: {
+    'a query of 30 MB': ['invalid_input', () => ({ query: 'a '.repeat(15 * MIB) })],
   },
   transcribeDictation: {
     'a dictation of 30 MB': ['invalid_input', () => ({ base64: 'a'.repeat(30 * MIB), lang: 'en' })],

@@ -4,6 +4,8 @@ const TOKEN_SEPARATOR = /[\s,;<>()[\]"“”]+/;
 const TOKEN_AFFIXES = /^(?:mailto:|')+|[.']$/gi;
 /** Three labels or more, as in an address typed with a dot for its `@`. */
 const DOTTED_TOKEN = /^[\w-]{2,}(\.[\w-]{2,}){2,}$/;
+/** One invalid entry refuses the list, and each costs an Error. */
+const MAX_INVALID_ENTRY_COUNT = 100;
 
 const listCandidates = (line) =>
   line
@@ -33,6 +35,7 @@ export function parseEmailList(text) {
     const { success, data: email } = emailSchema.safeParse(entry);
     if (success) emails.add(email);
     else invalidEntries.push(entry);
+    if (invalidEntries.length === MAX_INVALID_ENTRY_COUNT) break;
   }
   return { emails: [...emails], invalidEntries };
 }

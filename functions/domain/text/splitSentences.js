@@ -4,9 +4,10 @@ const TRAILING_ABBREVIATION =
 
 function splitLine(line) {
   const sentences = [];
+  let isContinuation = false;
   for (const part of line.trim().split(SENTENCE_BOUNDARY)) {
-    const isContinuation = TRAILING_ABBREVIATION.test(sentences.at(-1) ?? '');
     sentences.push(isContinuation ? `${sentences.pop()} ${part}` : part);
+    isContinuation = TRAILING_ABBREVIATION.test(part);
   }
   return sentences;
 }

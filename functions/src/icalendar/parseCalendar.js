@@ -13,6 +13,8 @@ const RAW_DESIGN_SET = { property: {}, param: ICAL.design.icalendar.param, value
 const TOP_LEVEL_COMPONENT_NAMES = ['VEVENT', 'VTODO', 'VJOURNAL', 'VFREEBUSY', 'VTIMEZONE'];
 
 const MAX_NESTING_DEPTH = 16;
+/** Several times the longest stored field. Unescaping takes memory for each escape. */
+const MAX_TEXT_LENGTH = 100_000;
 const HTML_DOCUMENT_PATTERN = /^\s*<(!doctype|html)/i;
 
 function unfoldLines(text) {
@@ -97,5 +99,5 @@ export const unescapeText = (text) =>
 /** Returns the trimmed text of the first `name` property, or null if it is absent or empty. */
 export function getText(component, name) {
   const [property] = listProperties(component, name);
-  return (property && unescapeText(property.value).trim()) || null;
+  return (property && unescapeText(property.value.slice(0, MAX_TEXT_LENGTH)).trim()) || null;
 }

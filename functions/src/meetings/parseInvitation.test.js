@@ -148,6 +148,16 @@ describe('.eml', () => {
     ).toEqual({ draft: true, title: 'Reunión', body: `Agenda\n\n${paragraph}` });
   });
 
+  test('a draft keeps a plain part and an HTML part with a large inline image', async () => {
+    const html = `<img src="data:image/png;base64,${'A'.repeat(600_000)}"><p>Monday at 9</p>`;
+    const email = buildEmail(
+      'Plan',
+      buildPart('text/plain', 'Hello'),
+      buildPart('text/html', html),
+    );
+    expect((await parseFile('a.eml', email)).body).toBe('Hello\n\nMonday at 9');
+  });
+
   test('a forward as an attachment keeps both bodies', async () => {
     const attachedPart = buildPart(
       'message/rfc822',

@@ -1,12 +1,26 @@
 import { convert as convertHtmlToText } from 'html-to-text';
 import { simpleParser } from 'mailparser';
+import { sumBy } from '../../../domain/sums.js';
 
 /** Bounds the work for one file, since each attached message is parsed again. */
 const MAX_MESSAGE_COUNT = 20;
+/** Parsing takes memory for each line. A file of 20 MB in Base64 has 280,000. */
+const MAX_LINE_COUNT = 500_000;
+/** Conversion time grows with the square of the nesting depth. */
+const MAX_HTML_LENGTH = 500_000;
+
+const CARRIAGE_RETURN = 0x0d;
+const LINE_FEED = 0x0a;
 
 const MESSAGE_HEADER_NAMES = ['from', 'to', 'subject', 'date', 'message-id', 'content-type'];
 const CALENDAR_CONTENT_TYPES = ['text/calendar', 'application/ics', 'text/x-vcalendar'];
-const PARSER_OPTIONS = { skipImageLinks: true, skipTextLinks: true, skipTextToHtml: true };
+const PARSER_OPTIONS = {
+  skipImageLinks: true,
+  skipTextLinks: true,
+  skipTextToHtml: true,
+  // mailparser would wrap lines and capitalize headings. It sets `textConversionError` instead.
+  maxHtmlLengthToParse: 0,
+};
 const HTML_TO_TEXT_OPTIONS = {
   wordwrap: false,
   selectors: [
@@ -35,27 +49,48 @@ const isMessage = ({ headers }) => MESSAGE_HEADER_NAMES.some((name) => headers.h
 /** mailparser ends a line only at LF, and would read a file with CR line endings as one header. */
 function normalizeLineEndings(buffer) {
   if (buffer.includes('\n')) return buffer;
-  return Buffer.from(buffer.toString('latin1').replaceAll('\r', '\n'), 'latin1');
+  return buffer.map((byte) => (byte === CARRIAGE_RETURN ? LINE_FEED : byte));
+}
+
+function assertLineCount(buffer) {
+  let offset = -1;
+  for (let lineCount = 0; lineCount < MAX_LINE_COUNT; lineCount += 1) {
+    offset = buffer.indexOf(LINE_FEED, offset + 1);
+    if (offset === -1) return;
+  }
+  throw new Error(`Line count exceeds ${MAX_LINE_COUNT}`);
 }
 
 /** A byte order mark or an empty line before the first header would hide the headers. */
 function parseMessage(buffer) {
   const [prefix] = /^\s*/.exec(buffer.toString('utf8', 0, 1024));
-  return simpleParser(
-    normalizeLineEndings(buffer.subarray(Buffer.byteLength(prefix))),
-    PARSER_OPTIONS,
-  );
+  const source = normalizeLineEndings(buffer.subarray(Buffer.byteLength(prefix)));
+  assertLineCount(source);
+  return simpleParser(source, PARSER_OPTIONS);
 }
 
-function getBodyText({ headers, text = '', html }) {
-  // mailparser's own conversion of an HTML message wraps lines and capitalizes headings.
-  const isHtmlOnly = html && (!text.trim() || headers.get('content-type')?.value === 'text/html');
-  return (isHtmlOnly ? convertHtmlToText(html, HTML_TO_TEXT_OPTIONS) : text).trim();
+/** Returns the HTML that no plain text part repeats, without its inline images. */
+function getUnconvertedHtml({ text = '', html, textConversionError }) {
+  const isUnconverted = html && (textConversionError || !text.trim());
+  return isUnconverted ? html.replace(/;base64,[\w+/=]+/g, '') : '';
+}
+
+function getBodyText(messages) {
+  const htmlTexts = messages.map(getUnconvertedHtml);
+  if (sumBy(htmlTexts, (html) => html.length) > MAX_HTML_LENGTH)
+    throw new Error(`HTML length exceeds ${MAX_HTML_LENGTH}`);
+  return messages
+    .flatMap(({ text = '' }, index) => [
+      text.trim(),
+      convertHtmlToText(htmlTexts[index], HTML_TO_TEXT_OPTIONS).trim(),
+    ])
+    .filter(Boolean)
+    .join('\n\n');
 }
 
 /**
- * Returns `{ title, body, calendarParts }` for the email in `buffer` and the messages attached to
- * it, outermost first. A calendar part is `{ content, charset }`.
+ * Returns the `calendarParts` of the email in `buffer` and of the messages attached to it, outermost
+ * first, each as `{ content, charset }`. With none, the result also has `title` and `body`.
  */
 export async function readEmail(buffer) {
   const messages = [await parseMessage(buffer)];
@@ -69,14 +104,13 @@ export async function readEmail(buffer) {
     }
   }
 
-  return {
-    title: messages.map(({ subject }) => subject?.trim()).find(Boolean) ?? null,
-    body: messages.map(getBodyText).filter(Boolean).join('\n\n'),
-    calendarParts: messages
-      .flatMap(({ attachments }) => attachments.filter(isCalendarPart))
-      .map(({ content, headers }) => ({
-        content,
-        charset: headers.get('content-type')?.params.charset,
-      })),
-  };
+  const calendarParts = messages
+    .flatMap(({ attachments }) => attachments.filter(isCalendarPart))
+    .map(({ content, headers }) => ({
+      content,
+      charset: headers.get('content-type')?.params.charset,
+    }));
+  if (calendarParts.length > 0) return { calendarParts };
+  const title = messages.map(({ subject }) => subject?.trim()).find(Boolean) ?? null;
+  return { calendarParts, title, body: getBodyText(messages) };
 }
