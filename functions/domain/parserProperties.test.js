@@ -1,8 +1,14 @@
 /** Properties of the parsers whose own test files hold only examples. */
 import fc from 'fast-check';
 import { parseEmailList } from './access/parseEmailList.js';
+import { readPeriod } from './assistant/readPeriod.js';
 import { renderMarkdown } from './markdown/renderMarkdown.js';
+import { formatCanvasBlock, listCanvasIds } from './notes/canvasBlocks.js';
+import { completeWikilink } from './notes/linkCompletion.js';
+import { listStrokes } from './notes/strokes.js';
+import { noteTitleSchema, toNoteTitle } from './notes/titles.js';
 import { formatRecurrenceRule, parseRecurrenceRule } from './recurrence/rule.js';
+import { parseSlides } from './scripts/parseSlides.js';
 import { foldText } from './search/foldText.js';
 import { findTerm, parseQuery } from './search/terms.js';
 import { mergeText } from './sync/mergeText.js';
@@ -72,6 +78,66 @@ test('renderMarkdown turns no typed text into a tag or an attribute', () => {
   };
   assertProperty(markdown, (text) => {
     expect(renderMarkdown(text, options)).not.toMatch(/<x|\sx="[^>]*"[^>]*>/);
+  });
+});
+
+test('readPeriod returns no period, or one of at least a day', () => {
+  const question = joinFragments(
+    ...['next ', 'last ', 'el ', 'de ', 'in ', 'by ', 'pasado ', 'viernes ', 'week ', 'days '],
+    ...['febrero ', 'may ', 'mañana ', '0 ', '29 ', '31 ', '999 ', '2028 ', '31/2 ', '?'],
+  );
+  const now = fc.integer({ min: Date.parse('2027-01-01'), max: Date.parse('2029-01-01') });
+  assertProperty(question, now, (text, nowMs) => {
+    const { period } = readPeriod(text, { now: nowMs, timeZone: 'Europe/Madrid', locale: 'es' });
+    expect(period === null || Date.parse(period.startDate) < Date.parse(period.endDate)).toBe(true);
+  });
+});
+
+test('parseSlides keeps each word, whatever markup surrounds it', () => {
+  const prefix = fc.constantFrom('', '# ', '## ', '- ', '  - ', '1. ', '> ', '**', '`', '| ');
+  const separator = fc.constantFrom('\n', '\n\n', '\r\n', '\n---\n', ' ');
+  assertProperty(fc.array(fc.tuple(prefix, separator)), (lines) => {
+    const markdown = lines.map(([start, end], index) => `${start}word${index}x${end}`).join('');
+    const slidesJson = JSON.stringify(parseSlides(markdown), (key, value) =>
+      key === 'source' ? undefined : value,
+    );
+    expect(new Set(slidesJson.match(/word\d+x/g)).size).toBe(lines.length);
+  });
+});
+
+test('listCanvasIds finds a block after any text', () => {
+  const markdown = joinFragments('![', '[', ']', '(', ')', 'canvas:', '\n', ' ', 'a');
+  assertProperty(markdown, fc.uuid(), (text, canvasId) => {
+    expect(listCanvasIds(text + formatCanvasBlock(canvasId, 'Drawing')).at(-1)).toBe(canvasId);
+  });
+});
+
+test('completeWikilink closes the link, and keeps the text before it', () => {
+  const markdown = joinFragments('[[', ']]', '|', '\\', '#', '\n', ' ', 'a');
+  assertProperty(markdown, markdown, (textBefore, textAfter) => {
+    const caret = `${textBefore}[[Pl`.length;
+    const draft = {
+      text: `${textBefore}[[Pl${textAfter}`,
+      selection: { start: caret, end: caret },
+    };
+    const { text, selection } = completeWikilink(draft, 'Plan');
+    expect(text.slice(0, caret + 2)).toBe(`${textBefore}[[Plan`);
+    expect(text.slice(0, selection.end)).toMatch(/\]\]$/);
+  });
+});
+
+test('toNoteTitle returns a valid title', () => {
+  const fragments = joinFragments('[', ']', '|', '#', '\n', ' ', 'é', '😀', 'x'.repeat(99));
+  assertProperty(fragments, (text) => {
+    expect(noteTitleSchema.safeParse(toNoteTitle(`a${text}`)).error).toBeUndefined();
+  });
+});
+
+test('listStrokes returns only finite points, whatever is stored', () => {
+  const encodedStroke = joinFragments('pen blue 2 1', ' 5', ' -7', ' 1e308', ' x', ' ');
+  assertProperty(fc.oneof(encodedStroke, fc.jsonValue()), (value) => {
+    const points = listStrokes({ id: value }).flatMap((stroke) => stroke.points);
+    expect(points.filter((coordinate) => !Number.isFinite(coordinate))).toEqual([]);
   });
 });
 

@@ -134,6 +134,16 @@ describe('sending', () => {
     expect((await deliverQueuedMail(server))[0].subject).toBe('Invitation: Supplier review');
   });
 
+  test('a 101st attendee is refused, and stays an invitee', async () => {
+    const people = Array.from({ length: 100 }, (_, index) => ({ email: `a${index}@example.com` }));
+    const meeting = await createMeeting({ people });
+    await meeting.send();
+    await meeting.edit({ invitees: buildInvitees([GUEST]) });
+
+    await expect(meeting.send()).rejects.toMatchObject(buildRejection('too_many_attendees'));
+    expect(Object.keys((await meeting.read()).invitees)).toEqual([GUEST_ID]);
+  });
+
   test('a day has a limit of 500 recipients', async () => {
     const meeting = await createMeeting({ people: [] });
     const sendToMany = (length) =>

@@ -4,7 +4,12 @@ import { parseParagraphs } from '../../functions/domain/assistant/parseParagraph
 import { importedInvitationSchema } from '../../functions/domain/meetings/schemas.js';
 import { collapseWhitespace } from '../../functions/domain/text/collapseWhitespace.js';
 import { expandCalendarFeed } from '../../functions/src/calendar/expandCalendarFeed.js';
-import { parseDateTime } from '../../functions/src/icalendar/values.js';
+import { decodeCalendar } from '../../functions/src/icalendar/decodeCalendar.js';
+import {
+  parseDateTime,
+  parseDuration,
+  parseUtcOffset,
+} from '../../functions/src/icalendar/values.js';
 import { normalizeInvitation } from '../../functions/src/meetings/normalizeInvitation.js';
 import { parseInvitation } from '../../functions/src/meetings/parseInvitation.js';
 import { convertDocumentToMarkdown } from '../../functions/src/scripts/convertDocumentToMarkdown.js';
@@ -60,6 +65,58 @@ test('parseDateTime reads any UTC time to the second', () => {
     expect(parseDateTime(text)).toEqual({ wallMs: epochS * 1000, isDate: false, isUtc: true });
   });
   fc.assert(property, SETTINGS);
+});
+
+test('parseDuration reads any days, hours and minutes', () => {
+  const property = fc.property(fc.nat(999), fc.nat(999), fc.nat(999), (days, hours, minutes) => {
+    expect(parseDuration(`P${days}DT${hours}H${minutes}M`)).toEqual({
+      nominalMs: days * 86_400_000,
+      exactMs: (hours * 60 + minutes) * 60_000,
+    });
+  });
+  fc.assert(property, SETTINGS);
+});
+
+test('parseUtcOffset reads any offset, with or without a colon', () => {
+  const parts = [fc.integer({ min: 1, max: 1439 }), fc.boolean(), fc.constantFrom('', ':')];
+  const property = fc.property(...parts, (minutes, isWest, separator) => {
+    const time = new Date(minutes * 60_000).toISOString().slice(11, 16).replace(':', separator);
+    expect(parseUtcOffset(`${isWest ? '-' : '+'}${time}`)).toBe(minutes * (isWest ? -6e4 : 6e4));
+  });
+  fc.assert(property, SETTINGS);
+});
+
+test('decodeCalendar joins a line that is folded at any byte', () => {
+  const line = fc.string({ unit: fc.constantFrom(...'añ€😀:'), minLength: 1 });
+  const property = fc.property(line, fc.nat(), (text, position) => {
+    const bytes = Buffer.from(text);
+    const offset = position % bytes.length;
+    const parts = [bytes.subarray(0, offset), Buffer.from('\r\n '), bytes.subarray(offset)];
+    expect(decodeCalendar(Buffer.concat(parts))).toBe(text);
+  });
+  fc.assert(property, SETTINGS);
+});
+
+test('an email gives the same draft with any line ends, prefix and encoding', async () => {
+  const email = fc.record({
+    body: fc.string({ unit: fc.constantFrom(...'añ€😀=:'), minLength: 1 }),
+    prefix: fc.constantFrom('', '\ufeff', '\n'),
+    lineEnd: fc.constantFrom('\r\n', '\n', '\r'),
+    contentType: fc.constantFrom('text/plain', 'text/html'),
+    isBase64: fc.boolean(),
+  });
+  const property = fc.asyncProperty(email, async ({ body, prefix, lineEnd, ...format }) => {
+    const text = [
+      `${prefix}Subject: Plan`,
+      `Content-Type: ${format.contentType}; charset=utf-8`,
+      `Content-Transfer-Encoding: ${format.isBase64 ? 'base64' : '8bit'}`,
+      '',
+      format.isBase64 ? Buffer.from(body).toString('base64') : body,
+    ].join(lineEnd);
+    const file = { fileName: 'a.eml', timeZone: TIME_ZONE };
+    expect(await parseInvitation(Buffer.from(text), file)).toMatchObject({ title: 'Plan', body });
+  });
+  await fc.assert(property, { ...SETTINGS, numRuns: 100 });
 });
 
 test('the occurrences of any feed have unique keys and storable intervals', () => {

@@ -28,6 +28,7 @@ describe('events', () => {
       { startAt: '2027-12-29', endAt: '2027-12-29' },
       { timeZone: null },
       { excludedDates: ['2027-01-21'] },
+      { excludedDates: { ...Array(2001).fill(true) } },
       { reminders: [1, 2, 3, 4, 5, 6] },
       { reminderChannels: ['sms'] },
       { sourceId: 'source' },

@@ -125,6 +125,20 @@ describe('writing', () => {
     expect([await tryCreate(changes), await tryUpdate(changes)]).toEqual([false, false]);
   });
 
+  test.each([
+    ['agendaMd', 20_000, (length) => 'x'.repeat(length)],
+    ['minutesMd', 100_000, (length) => 'x'.repeat(length)],
+    ...['invitees', 'agreements', 'actionItems'].map((field) => [
+      field,
+      100,
+      (count) => ({ ...Array(count).fill({}) }),
+    ]),
+  ])('%s has a size of at most %i', async (field, maxSize, createValue) => {
+    await storeMeeting(DRAFT);
+    const trySize = (size) => tryUpdate({ [field]: createValue(size) });
+    expect([await trySize(maxSize), await trySize(maxSize + 1)]).toEqual([true, false]);
+  });
+
   test('the organizer cannot change the ICS UID', async () => {
     await storeMeeting(DRAFT);
     expect(await tryUpdate({ icsUid: 'other' })).toBe(false);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { MAX_CANVAS_LENGTH } from './collections.js';
+import { MAX_CANVAS_LENGTH, MAX_STROKE_COUNT } from './collections.js';
 import { renderCanvasSvg } from './renderCanvasSvg.js';
 import { findTouchedStrokes } from './strokeGeometry.js';
 import { encodeStroke, isCanvasFull, listStrokes } from './strokes.js';
@@ -23,6 +23,11 @@ test('strokes are painted by order, then by ID, whatever the order of the map', 
   const encodeOrder = (order) => encodeStroke({ ...STROKE, order });
   const strokes = listStrokes({ c: encodeOrder(2), b: encodeOrder(2), z: encodeOrder(1) });
   expect(strokes.map((stroke) => stroke.id)).toEqual(['z', 'b', 'c']);
+});
+
+test('a canvas is full at its stroke limit', () => {
+  const isFullAt = (count) => isCanvasFull({ ...Array(count).fill('x') });
+  expect([MAX_STROKE_COUNT - 1, MAX_STROKE_COUNT].map(isFullAt)).toEqual([false, true]);
 });
 
 test('a canvas is full at its length limit', () => {
