@@ -60,6 +60,21 @@ test('a notebook is created and renamed, and a note is moved to it and pinned, a
   });
 });
 
+test('the lists beneath the editor show an edit when they return', async () => {
+  await app.openTab('Notes');
+  await app.pressText('General');
+  await editPlan();
+  await app.fillField('Note text', 'Revised');
+  await waitForDocuments(member, 'notes', [{ bodyMd: 'Revised' }]);
+
+  await app.pressLabel('Back');
+  await app.findByText('Revised');
+  await app.pressLabel('Back');
+
+  expect(await app.findByText('Revised')).toBeTruthy();
+  expect(app.getByText('New notebook')).toBeTruthy();
+});
+
 test('a new note that is left untouched is not kept', async () => {
   await app.openTab('Notes');
   await app.pressLabel('New note');

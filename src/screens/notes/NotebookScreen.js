@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useCallback, useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,6 +9,7 @@ import { MissingItemScreen } from '../../components/MissingItemScreen';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useDocument, useIsLoading } from '../../hooks/useDocuments';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useTranslation } from '../../hooks/useTranslation';
 import { selectNotebookNotes } from '../../store/notes/selectors';
 import { SearchButton } from '../search/SearchButton';
@@ -24,11 +24,20 @@ export function NotebookScreen({ navigation, route }) {
   const { t } = useTranslation();
   const name = useNotebookName(notebookId);
   const notebook = useDocument('notebooks', notebookId);
-  const notes = useSelector((state) => selectNotebookNotes(state, notebookId));
+  const notes = useFocusedSelector((state) => selectNotebookNotes(state, notebookId));
   const isLoading = useIsLoading('notes');
   const startNote = useStartNote(notebookId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [menuNote, setMenuNote] = useState(null);
+  const lastIndex = notes.length - 1;
+  const renderNote = useCallback(
+    ({ item, index }) => (
+      <CardSegment isFirst={index === 0} isLast={index === lastIndex}>
+        <NoteRow note={item} onMenu={setMenuNote} />
+      </CardSegment>
+    ),
+    [lastIndex],
+  );
   if (name === null) return <MissingItemScreen collection="notebooks" documentId={notebookId} />;
 
   const header = (
@@ -42,11 +51,6 @@ export function NotebookScreen({ navigation, route }) {
         />
       ) : null}
     </Header>
-  );
-  const renderNote = ({ item, index }) => (
-    <CardSegment isFirst={index === 0} isLast={index === notes.length - 1}>
-      <NoteRow note={item} onMenu={setMenuNote} />
-    </CardSegment>
   );
 
   return (

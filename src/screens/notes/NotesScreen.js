@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch } from 'react-redux';
 import { ActionButton } from '../../components/ActionButton';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../../constants/layout';
 import { useIsLoading } from '../../hooks/useDocuments';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useTranslation } from '../../hooks/useTranslation';
 import { createDocument } from '../../store/documents/edits';
 import { selectLiveNotes } from '../../store/notes/selectors';
@@ -61,11 +62,11 @@ export function NotesScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const notebooks = useNotebooks();
-  const pinnedNotes = useSelector(
+  const pinnedNotes = useFocusedSelector(
     (state) => selectLiveNotes(state, 'byRecency', 'pinned'),
     shallowEqual,
   );
-  const recentNotes = useSelector(
+  const recentNotes = useFocusedSelector(
     (state) => selectLiveNotes(state, 'byRecency', 'all', RECENT_NOTE_COUNT),
     shallowEqual,
   );
