@@ -60,5 +60,3 @@ export function buildChunks(collection, document, children) {
   );
   return chunks.length > 0 ? chunks : [{ section: 'body', sentences: [titleSentence] }];
 }
-
-export const getChunkText = ({ sentences }) => sentences.map(({ text }) => text).join('\n');

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { buildChunks, getChunkText } from './buildChunks.js';
+import { buildChunks } from './buildChunks.js';
+import { getChunkText } from './getChunkText.js';
 
 const chunkNote = (bodyMd) => buildChunks('notes', { title: 'Lease', bodyMd }).map(getChunkText);
 

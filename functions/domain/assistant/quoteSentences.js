@@ -1,5 +1,5 @@
 import { selectKeySentences } from '../text/selectKeySentences.js';
-import { getChunkText } from './buildChunks.js';
+import { getChunkText } from './getChunkText.js';
 import { scoreText } from './rankChunks.js';
 
 const MAX_QUOTE_COUNT = 3;

@@ -1,5 +1,5 @@
 import { sumBy } from '../sums.js';
-import { getChunkText } from './buildChunks.js';
+import { getChunkText } from './getChunkText.js';
 import { FRAMING_WORDS } from './stopWords.js';
 import { listContentWords, listTerms, toTerm } from './terms.js';
 

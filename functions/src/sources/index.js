@@ -11,7 +11,7 @@ const RUNTIME_OPTIONS = { memory: '1GiB', timeoutSeconds: 540 };
 /** A server that never answers must not delay the other sources. Each sync holds a whole feed. */
 const SYNC_CONCURRENCY = 4;
 
-/** Handlers load on their first call, so that other functions do not load undici and tsdav. */
+/** Handlers load on their first call, so that other functions do not load undici and ical.js. */
 const defineCallable = (schema, maxCountPerHour, loadHandler) => ({
   access: 'active',
   schema,
@@ -21,15 +21,14 @@ const defineCallable = (schema, maxCountPerHour, loadHandler) => ({
 });
 
 async function syncDueSources(context) {
-  const { syncSource } = await import('./syncSource.js');
   const dueJobs = context.db
     .collectionGroup('calendarSyncJobs')
     .where('runAt', '<=', context.clock.now());
-  await forEachDocument(
-    dueJobs,
-    ({ ref }) => syncSource(context, { uid: ref.parent.parent.id, sourceId: ref.id }),
-    { concurrency: SYNC_CONCURRENCY },
-  );
+  async function syncDueSource({ ref }) {
+    const { syncSource } = await import('./syncSource.js');
+    await syncSource(context, { uid: ref.parent.parent.id, sourceId: ref.id });
+  }
+  await forEachDocument(dueJobs, syncDueSource, { concurrency: SYNC_CONCURRENCY });
 }
 
 export const sourceFeature = {

@@ -1,5 +1,5 @@
-import { getChunkText } from '../../../domain/assistant/buildChunks.js';
 import { buildCitation } from '../../../domain/assistant/citations.js';
+import { getChunkText } from '../../../domain/assistant/getChunkText.js';
 import { listQuotes, quoteSentences } from '../../../domain/assistant/quoteSentences.js';
 import { listQueryTerms } from '../../../domain/assistant/rankChunks.js';
 import { getItemKey, keepFirstOfEachItem } from '../items.js';

@@ -1,4 +1,5 @@
-import { buildChunks, getChunkText } from '../../../domain/assistant/buildChunks.js';
+import { buildChunks } from '../../../domain/assistant/buildChunks.js';
+import { getChunkText } from '../../../domain/assistant/getChunkText.js';
 import { scoreText } from '../../../domain/assistant/rankChunks.js';
 import { summarizeChunks } from '../../../domain/assistant/summarizeChunks.js';
 import { createWindow } from '../../../domain/calendar/occurrences.js';

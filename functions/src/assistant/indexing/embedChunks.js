@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { getChunkText } from '../../../domain/assistant/buildChunks.js';
+import { getChunkText } from '../../../domain/assistant/getChunkText.js';
 import { SECOND_MS } from '../../../domain/durations.js';
 import { logFailure } from '../logFailure.js';
 import { getChunkOwnerId } from './references.js';

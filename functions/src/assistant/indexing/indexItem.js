@@ -1,4 +1,5 @@
-import { buildChunks, getChunkText } from '../../../domain/assistant/buildChunks.js';
+import { buildChunks } from '../../../domain/assistant/buildChunks.js';
+import { getChunkText } from '../../../domain/assistant/getChunkText.js';
 import { listChunkTerms } from '../../../domain/assistant/rankChunks.js';
 import { deriveId } from '../../../domain/deriveId.js';
 import { createItemReader, getItemKey } from '../items.js';

@@ -1,4 +1,3 @@
-import { fetchCalendarObjects, propfind, urlEquals } from 'tsdav';
 import { toInstant } from '../../../domain/dates.js';
 import { RequestError } from '../../http/RequestError.js';
 import { sendSafeRequest } from '../../http/sendSafeRequest.js';
@@ -33,6 +32,7 @@ export function createCalDavClient(httpPolicy, { serverUrl, username, password }
   return {
     /** Resolves to `{ url, props }` for the resource at `url` and, with `depth` 1, its children. */
     async findProperties(url, propertyNames, depth = 0) {
+      const { propfind } = await import('tsdav');
       const props = Object.fromEntries(propertyNames.map((name) => [name, {}]));
       const responses = await propfind({ url, props, depth: String(depth), fetch: fetchSafely });
       if (!responses[0]?.props) throw createNotCalDavError();
@@ -44,6 +44,7 @@ export function createCalDavClient(httpPolicy, { serverUrl, username, password }
 
     /** Resolves to the iCalendar text of each object with an event in the window. */
     async fetchEventObjects(url, { windowStart, windowEnd }) {
+      const { fetchCalendarObjects, urlEquals } = await import('tsdav');
       const objects = await fetchCalendarObjects({
         calendar: { url },
         timeRange: { start: toInstant(windowStart), end: toInstant(windowEnd) },

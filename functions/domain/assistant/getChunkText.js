@@ -1,0 +1,1 @@
+export const getChunkText = ({ sentences }) => sentences.map(({ text }) => text).join('\n');
