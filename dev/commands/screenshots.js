@@ -3,13 +3,21 @@
  * Usage: npm run screenshots -- [scene name pattern] [--variant es-light-360]... [--skip-build]
  */
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { runWithBackend } from '../backend/runWithBackend.js';
+import { setTriggersEnabled } from '../backend/setTriggersEnabled.js';
 import { buildPreview, launchBrowser, servePreview } from '../preview/servePreview.js';
 import { runScene } from '../screenshots/runScene.js';
 import { seedOnce } from '../seed/seedOnce.js';
 
-const DEFAULT_VARIANTS = ['es-light-360', 'en-light-430', 'es-dark-430', 'en-dark-360'];
+const DEFAULT_VARIANTS = [
+  'es-light-360',
+  'en-light-430',
+  'es-dark-430',
+  'en-dark-360',
+  'es-light-360-130',
+];
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
@@ -33,27 +41,27 @@ async function loadScenes(namePattern) {
 if (!options['skip-build']) await buildPreview();
 
 await runWithBackend({ commandName: 'screenshots' }, async ({ ports, context }) => {
+  // Indexing each scene's workspace would occupy the emulator, and delay the callables.
+  await setTriggersEnabled(ports, false);
   await seedOnce(context);
   const url = await servePreview(ports);
   const browser = await launchBrowser();
-  const defects = [];
-  for (const [sceneName, scene] of await loadScenes(new RegExp(positionals[0]))) {
-    const runs = options.variant.map((variantName) => {
-      const [locale, theme, width] = variantName.split('-');
-      return runScene({
-        browser,
-        context,
-        url,
-        variantName,
-        variant: { locale, theme, width: Number(width) },
-        sceneName,
-        scene,
-      });
-    });
-    defects.push(...(await Promise.all(runs)).flat());
+  const scenes = await loadScenes(new RegExp(positionals[0]));
+  const pendingRuns = options.variant.flatMap((variantName) =>
+    scenes.map(([sceneName, scene]) => ({ variantName, sceneName, scene })),
+  );
+  let defectCount = 0;
+
+  async function runPendingScenes() {
+    while (pendingRuns.length > 0) {
+      const defects = await runScene({ browser, context, url, ...pendingRuns.shift() });
+      for (const defect of defects) console.error(defect);
+      defectCount += defects.length;
+    }
   }
+
+  await Promise.all(Array.from({ length: availableParallelism() }, runPendingScenes));
   await browser.close();
-  for (const defect of defects) console.error(defect);
-  console.log(`Saved to screenshots/ with ${defects.length} defects.`);
-  return defects.length > 0 ? 1 : 0;
+  console.log(`Saved to screenshots/ with ${defectCount} defects.`);
+  return defectCount > 0 ? 1 : 0;
 });

@@ -30,6 +30,9 @@ export function launchBrowser() {
     args: [
       '--disable-gpu',
       '--disable-quic',
+      // Each of these starts further renderer processes. The popups cost 1 s of CPU time for each
+      // browser context, and an out-of-process iframe can miss a click under load.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,IsolateSandboxedIframes',
       '--use-fake-device-for-media-stream',
       '--use-fake-ui-for-media-stream',
     ],

@@ -1,18 +1,20 @@
 import { i18n } from '../../src/i18n/index.js';
 import { TEST_PASSWORD } from '../seed/accounts.js';
+import { scaleText } from './scaleText.js';
 
 const PHONE_HEIGHT = 800;
 
 export const FIRESTORE_URL_PATTERN = /google\.firestore\.v1\.Firestore/;
 
 /** Opens the preview in a new browser context, and returns the page with helpers that speak `locale`. */
-export async function openApp(browser, { url, locale, theme, width }) {
+export async function openApp(browser, { url, locale, theme, width, fontScale = 1 }) {
   const browserContext = await browser.newContext({
     viewport: { width, height: PHONE_HEIGHT },
     deviceScaleFactor: 2,
     colorScheme: theme,
     locale,
   });
+  if (fontScale !== 1) await browserContext.addInitScript(scaleText, fontScale);
   const page = await browserContext.newPage();
   page.setDefaultTimeout(30_000);
   const t = (key, values) => i18n.t(key, { ...values, locale });

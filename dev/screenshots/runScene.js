@@ -5,10 +5,15 @@ import { createActiveMember } from '../seed/createActiveMember.js';
 import { seedWorkspace } from '../seed/seedOnce.js';
 import { findPageDefects } from './findPageDefects.js';
 import { openApp } from './openApp.js';
-
-const ANIMATION_WAIT_MS = 600;
+import { waitForStablePage } from './waitForStablePage.js';
 
 let accountCount = 0;
+
+/** `variantName` is a locale, a theme, a width and an optional text size: `es-light-360-130`. */
+function parseVariant(variantName) {
+  const [locale, theme, width, textPercent = 100] = variantName.split('-');
+  return { locale, theme, width: Number(width), fontScale: textPercent / 100 };
+}
 
 /** Each scene gets a member of its own, so that its edits reach no other scene. */
 async function createSceneAccount(context, { locale, workspace }) {
@@ -29,10 +34,12 @@ async function createSceneAccount(context, { locale, workspace }) {
  * Runs a scene `{ workspace, expectedErrorMessage, run(app) }` in one variant, and returns its
  * defects. A console error that contains `expectedErrorMessage` is not a defect.
  * `workspace` is `seeded` (the default), `empty` or `signedOut`. Besides the helpers of `openApp`,
- * `app` has `capture(stateName)`, the `account` and the server `context`.
+ * `app` has `capture(stateName, { isLoading })`, the `account` and the server `context`.
+ * A capture waits until no skeleton is visible or, with `isLoading`, until one is.
  */
-export async function runScene({ browser, context, url, variantName, variant, sceneName, scene }) {
+export async function runScene({ browser, context, url, variantName, sceneName, scene }) {
   const { workspace = 'seeded', expectedErrorMessage, run } = scene;
+  const variant = parseVariant(variantName);
   const directory = `screenshots/${variantName}`;
   rmSync(`${directory}/${sceneName}-failure.png`, { force: true });
   const account = await createSceneAccount(context, { locale: variant.locale, workspace });
@@ -46,20 +53,28 @@ export async function runScene({ browser, context, url, variantName, variant, sc
       defects.push(`console error: ${message.text()}`);
   });
 
-  async function capture(stateName) {
-    await app.page.waitForTimeout(ANIMATION_WAIT_MS);
-    await app.page.screenshot({ path: `${directory}/${sceneName}-${stateName}.png` });
+  const saveScreenshot = (stateName) =>
+    app.page.screenshot({ path: `${directory}/${sceneName}-${stateName}.png` });
+  const skeleton = app.page.getByRole('progressbar', { name: app.t('common.loading') }).first();
+
+  async function capture(stateName, { isLoading = false } = {}) {
+    await skeleton.waitFor({ state: isLoading ? 'visible' : 'hidden' });
+    await app.page.evaluate(waitForStablePage);
+    await saveScreenshot(stateName);
     defects.push(
       ...(await app.page.evaluate(findPageDefects)).map((defect) => `${stateName}: ${defect}`),
     );
   }
 
   try {
-    if (workspace !== 'signedOut') await app.signIn(account.email);
+    if (workspace !== 'signedOut') {
+      await app.signIn(account.email);
+      await skeleton.waitFor({ state: 'hidden' });
+    }
     await run({ ...app, capture, account, context });
   } catch (error) {
     defects.push(error.message);
-    await capture('failure');
+    await saveScreenshot('failure');
   }
   await app.page.context().close();
   return defects.map((defect) => `${directory}/${sceneName}: ${defect}`);

@@ -61,6 +61,9 @@ export const SCENES = {
       await page.mouse.click(200, 420);
       await pressText(t('common.save'));
       await capture('new-event-error');
+      await app.fillField(t('event.title'), 'Kickoff');
+      await app.pressLabel(t('common.close'));
+      await capture('discard');
     },
   },
   'calendar-event': {
@@ -74,6 +77,8 @@ export const SCENES = {
       await pressText(t('schedule.timeZone'));
       await fillField(t('schedule.searchTimeZones'), 'ne');
       await capture('time-zone');
+      await fillField(t('schedule.searchTimeZones'), 'zeppelin');
+      await capture('time-zone-no-match');
       await closeSheet();
       await pressText(t('repeat.title'));
       await pressText(t('repeat.custom'));
@@ -118,6 +123,12 @@ export const SCENES = {
       const { t, localize, capture, goBack, openTab, pressText } = app;
       await openTab('more');
       await pressText(t('settings.title'));
+      await app.setOffline(true);
+      await pressText(t('holidays.title'));
+      await app.findText(t('common.retry')).waitFor();
+      await capture('offline');
+      await goBack();
+      await app.setOffline(false);
       await pressText(t('holidays.title'));
       await pressText(t('holidays.country'));
       await capture('countries');

@@ -63,6 +63,11 @@ export const SCENES = {
       await capture('draft');
       await pressText(t('meetings.send.invitation.title'));
       await capture('send');
+      await app.setOffline(true);
+      await pressText(t('meetings.send.confirm'));
+      await app.page.getByRole('dialog').getByRole('alert').waitFor();
+      await capture('send-offline');
+      await app.setOffline(false);
       await closeSheet();
       await goBack();
       await pressText(t('meetings.periods.past'));
@@ -128,7 +133,14 @@ export const SCENES = {
       await capture('agenda-editor');
       await goBack();
       await capture('empty-agenda');
+      for (const tab of ['minutes', 'agreements', 'actionItems']) {
+        await openDetailTab(app, tab);
+        await capture(`empty-${tab}`);
+      }
       await goBack();
+      await importFile(app, 'notes.ics', 'Not an invitation');
+      await app.page.getByText(t('meetings.import.reading')).waitFor({ state: 'hidden' });
+      await capture('import-error');
       await importFile(app, 'invite.ics', INVITATION);
       await findText(t('meetings.import.title')).waitFor();
       await capture('import');

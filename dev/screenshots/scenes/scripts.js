@@ -50,7 +50,11 @@ export const SCENES = {
       await closeSheet();
       const script = { title: 'Pitch', markdown: t('scripts.guide.example') };
       await importFile(app, 'Pitch.docx', await exportScript(script, { format: 'docx', locale }));
-      await capture('importing');
+      await app.page
+        .getByText(t('scripts.slideCount', { count: 2 }))
+        .last()
+        .waitFor();
+      await capture('imported');
     },
   },
   presentation: {

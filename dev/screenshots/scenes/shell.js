@@ -35,11 +35,17 @@ export const SCENES = {
   },
   emptyAccount: {
     workspace: 'empty',
-    async run({ t, capture, findText, openTab, pressText }) {
+    async run({ t, capture, findText, goBack, openTab, pressLabel, pressText }) {
       await findText(t('home.emptyTitle')).waitFor();
       await capture('home');
       await openTab('tasks');
       await capture('projects');
+      await pressText(t('due.lists.upcoming'));
+      await capture('due');
+      await goBack();
+      await pressLabel(t('projects.archived'));
+      await capture('archived');
+      await goBack();
       await pressText(t('projects.inbox'));
       await capture('board');
       await openTab('more');

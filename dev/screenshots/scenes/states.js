@@ -1,8 +1,14 @@
 import { toInstant } from '../../../functions/domain/dates.js';
-import { buildUpdate, deleteSyncedDocument } from '../../../functions/src/sync/syncedWrites.js';
-import { FIRESTORE_URL_PATTERN } from '../openApp.js';
+import { DAY_MS } from '../../../functions/domain/durations.js';
+import { INBOX_PROJECT_ID } from '../../../functions/domain/tasks/collections.js';
+import {
+  buildDocument,
+  buildUpdate,
+  deleteSyncedDocument,
+} from '../../../functions/src/sync/syncedWrites.js';
 
 const RENDER_ERROR_MESSAGE = 'Injected render error';
+const LARGE_ROW_COUNT = 1200;
 
 const LONG_TEXTS = [
   'Review the consolidated responsibilities of the international subcontractors before the extraordinary shareholders’ meeting in Luxembourg',
@@ -37,22 +43,23 @@ async function writeLongTexts({ context, account: { uid } }, text) {
   await batch.commit();
 }
 
+async function addOverdueTasks({ context, account, localize }) {
+  const tasks = context.db.collection(`users/${account.uid}/tasks`);
+  const batch = context.db.batch();
+  for (let index = 1; index <= LARGE_ROW_COUNT; index += 1) {
+    const fields = {
+      title: `${localize('Check invoice', 'Revisar la factura')} ${index}`,
+      projectId: INBOX_PROJECT_ID,
+      status: 'todo',
+      position: index,
+      dueAt: toInstant(Date.now() - 2 * DAY_MS),
+    };
+    batch.set(tasks.doc(), buildDocument(context, 'tasks', fields));
+  }
+  await batch.commit();
+}
+
 export const SCENES = {
-  firstLoad: {
-    workspace: 'signedOut',
-    async run({ t, page, account, capture, findText, setOffline, submitPassword }) {
-      // The handler never responds, so the profile stays pending.
-      await page.route(FIRESTORE_URL_PATTERN, () => {});
-      await Promise.all([
-        page.waitForRequest(FIRESTORE_URL_PATTERN),
-        submitPassword(account.email),
-      ]);
-      await capture('skeleton');
-      await setOffline(true);
-      await findText(t('startup.offlineTitle')).waitFor();
-      await capture('offline');
-    },
-  },
   storageError: {
     workspace: 'empty',
     async run({ t, page, capture, findText }) {
@@ -82,6 +89,15 @@ export const SCENES = {
       await capture('usual');
     },
   },
+  accessRevoked: {
+    workspace: 'empty',
+    async run({ t, account, context, capture, findText }) {
+      const profileReference = context.db.doc(`users/${account.uid}`);
+      await profileReference.update(buildUpdate(context, { status: 'revoked' }));
+      await findText(t('auth.signOutReasons.revoked')).waitFor();
+      await capture('welcome');
+    },
+  },
   deletedElsewhere: {
     async run({ t, localize, account, context, capture, findText, pressText }) {
       const title = localize('Approve Q1 budget', 'Aprobar el presupuesto');
@@ -100,6 +116,23 @@ export const SCENES = {
       await batch.commit();
       await findText(t('common.missingTitle')).waitFor();
       await capture('deleted');
+    },
+  },
+  manyRows: {
+    workspace: 'signedOut',
+    async run(app) {
+      const { t, account, capture, goBack, openTab, page, pressText, signIn } = app;
+      await addOverdueTasks(app);
+      await signIn(account.email);
+      await openTab('tasks');
+      const overdueTile = page.getByLabel(`${t('due.lists.overdue')}, ${LARGE_ROW_COUNT}`);
+      await overdueTile.waitFor();
+      await capture('projects');
+      await overdueTile.click();
+      await capture('overdue');
+      await goBack();
+      await pressText(t('projects.inbox'));
+      await capture('board');
     },
   },
   longText: {

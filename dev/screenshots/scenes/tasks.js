@@ -1,3 +1,5 @@
+import { waitForStablePage } from '../waitForStablePage.js';
+
 const LONG_PRESS_MS = 600;
 
 async function openBoard({ localize, openTab, pressText }) {
@@ -55,7 +57,7 @@ export const SCENES = {
         localize('Send the revised NDA', 'Enviar el acuerdo revisado'),
       ];
       await openBoard(app);
-      await page.waitForTimeout(LONG_PRESS_MS);
+      await page.evaluate(waitForStablePage);
 
       await liftCard(app, dockTitle);
       await page.mouse.up();
