@@ -5,23 +5,23 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const IDLE_COLORS = { fill: 'surfaceVariant', content: 'onSurface' };
+const SELECTED_COLORS = { fill: 'onSurface', content: 'surface' };
+const CHECKED_COLORS = { fill: 'primaryContainer', content: 'onPrimaryContainer' };
+
 /** A pill that is a button, or with `role` a checkbox, a radio or a tab. */
 export function Chip({ label, icon, role = 'button', isSelected = false, ...props }) {
   const { colors } = useTheme();
-  const contentColor = isSelected ? 'surface' : 'onSurface';
+  const selectedColors = role === 'checkbox' ? CHECKED_COLORS : SELECTED_COLORS;
+  const { fill, content } = isSelected ? selectedColors : IDLE_COLORS;
   const isCheckable = role === 'checkbox' || role === 'radio';
   const iconName = isCheckable && isSelected ? 'check' : icon;
   const state = isCheckable ? { 'aria-checked': isSelected } : { 'aria-selected': isSelected };
   return (
     <Touchable {...state} {...props} role={role} style={styles.target}>
-      <View
-        style={[
-          styles.chip,
-          { backgroundColor: isSelected ? colors.onSurface : colors.surfaceVariant },
-        ]}
-      >
-        {iconName ? <Icon name={iconName} size={16} color={contentColor} /> : null}
-        <Text variant="labelMedium" color={contentColor} numberOfLines={1} style={styles.label}>
+      <View style={[styles.chip, { backgroundColor: colors[fill] }]}>
+        {iconName ? <Icon name={iconName} size={16} color={content} /> : null}
+        <Text variant="labelMedium" color={content} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -29,8 +29,17 @@ export function Chip({ label, icon, role = 'button', isSelected = false, ...prop
   );
 }
 
-export function ChipGroup({ children }) {
-  return <View style={styles.group}>{children}</View>;
+export function ChipGroup({ title, children }) {
+  const chips = <View style={styles.group}>{children}</View>;
+  if (!title) return chips;
+  return (
+    <View>
+      <Text role="heading" variant="labelMedium" color="onSurfaceVariant">
+        {title}
+      </Text>
+      {chips}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,12 +2,13 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CODE_LENGTH } from '../../functions/domain/auth/schemas';
 import { SECOND_MS } from '../../functions/domain/durations';
-import { SPACE } from '../constants/layout';
+import { MIN_TOUCH_SIZE, SPACE } from '../constants/layout';
 import { useRequest } from '../hooks/useRequest';
 import { useTranslation } from '../hooks/useTranslation';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { CodeField } from './CodeField';
+import { Text } from './Text';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -51,18 +52,26 @@ export function CodeForm({ submitLabel, isAutoSubmit = true, onSubmit, onResend,
         disabled={code.length < CODE_LENGTH}
         onPress={() => submission.run(code)}
       />
-      <Button
-        variant="text"
-        isCompact
-        label={
-          secondsUntilResend > 0 ? t('auth.sendAgainIn', { time: countdown }) : t('auth.sendAgain')
-        }
-        disabled={secondsUntilResend > 0}
-        isPending={resending.isPending}
-        onPress={() => resending.run()}
-      />
+      {secondsUntilResend > 0 ? (
+        <View style={styles.countdown}>
+          <Text color="onSurfaceVariant" isTabular>
+            {t('auth.sendAgainIn', { time: countdown })}
+          </Text>
+        </View>
+      ) : (
+        <Button
+          variant="text"
+          isCompact
+          label={t('auth.sendAgain')}
+          isPending={resending.isPending}
+          onPress={() => resending.run()}
+        />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ form: { gap: SPACE.md } });
+const styles = StyleSheet.create({
+  form: { gap: SPACE.md },
+  countdown: { minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+});

@@ -3,6 +3,7 @@ import { BackHandler, Keyboard, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal, useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Toast from 'react-native-toast-message';
 import { MOTION_DURATION_MS } from '../constants/layout';
 import { useTranslation } from '../hooks/useTranslation';
 import { useIsOverlayCovered } from './OverlayHost';
@@ -24,6 +25,8 @@ export function Overlay({ onClose, layoutStyle, panelStyle, children }) {
 
   useEffect(() => {
     Keyboard.dismiss();
+    // A toast renders above overlays, so an earlier one would cover this panel.
+    Toast.hide();
     progress.set(withTiming(1, { duration: MOTION_DURATION_MS }));
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();

@@ -24,12 +24,12 @@ export function WeekdayPicker({ weekdayIndexes, onChange }) {
             onPress={() => onChange(toggleItem(weekdayIndexes, index))}
             style={[
               styles.day,
-              { backgroundColor: isSelected ? colors.onSurface : colors.surfaceVariant },
+              { backgroundColor: isSelected ? colors.primary : colors.surfaceVariant },
             ]}
           >
             <Text
               variant="labelMedium"
-              color={isSelected ? 'surface' : 'onSurface'}
+              color={isSelected ? 'onPrimary' : 'onSurface'}
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}
             >

@@ -119,7 +119,7 @@ test('reopening asks first, then allows edits again', async () => {
 test('a converted action item is a task that links back to the meeting', async () => {
   await addDraft(marta);
   await openMeeting(app);
-  await app.openTab('Action items');
+  await app.openTab('Actions');
   await app.pressText('Add action item');
   await app.fillField('Action item', 'Send the NDA');
   await app.pressText('Marta Ruiz');

@@ -142,7 +142,7 @@ export const calendarMessages = {
       inMinutes: 'Siguiente · en %{count} min',
       inHours: 'Siguiente · en %{count} h',
       tomorrow: 'Siguiente · mañana',
-      agenda: 'Agenda',
+      agenda: 'Orden del día',
       record: 'Grabar',
     },
     holidays: {

@@ -13,7 +13,7 @@ export const planningMessages = {
     tasks: { moved: 'Task moved' },
     due: {
       lists: { today: 'Today', upcoming: 'Upcoming', overdue: 'Overdue' },
-      rescheduleTask: 'Reschedule %{title}',
+      rescheduleTask: 'Reschedule “%{title}”',
       rescheduleAll: 'Reschedule all',
       rescheduled: { one: 'Task rescheduled', other: '%{count} tasks rescheduled' },
       emptyTitles: {
@@ -63,7 +63,7 @@ export const planningMessages = {
     tasks: { moved: 'Tarea movida' },
     due: {
       lists: { today: 'Hoy', upcoming: 'Próximas', overdue: 'Vencidas' },
-      rescheduleTask: 'Reprogramar %{title}',
+      rescheduleTask: 'Reprogramar «%{title}»',
       rescheduleAll: 'Reprogramar todas',
       rescheduled: { one: 'Tarea reprogramada', other: '%{count} tareas reprogramadas' },
       emptyTitles: {

@@ -1,3 +1,4 @@
+import { Badge } from '../../components/Badge';
 import { useOrgList } from '../../hooks/useOrgList';
 import { useTranslation } from '../../hooks/useTranslation';
 import { MoreRow } from '../more/MoreRow';
@@ -11,7 +12,8 @@ export function AdminRow() {
       title={t('admin.title')}
       routeName="Admin"
       subtitle={count > 0 ? t('admin.requestCount', { count }) : null}
-      tone={count > 0 ? 'primary' : 'neutral'}
+      trailing={count > 0 ? <Badge tone="primary" label={count} /> : null}
+      tone="success"
     />
   );
 }

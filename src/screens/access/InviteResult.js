@@ -31,7 +31,13 @@ export function InviteResult({ header, result: { invitedCount, skippedAddresses 
         {skippedAddresses.length > 0 ? (
           <RowGroup style={styles.skippedAddresses}>
             {skippedAddresses.map(({ email, status }) => (
-              <ListRow key={email} title={email} subtitle={t(`invite.skipped.${status}`)} />
+              <ListRow
+                key={email}
+                icon="email-off-outline"
+                titleLineCount={1}
+                title={email}
+                subtitle={t(`invite.skipped.${status}`)}
+              />
             ))}
           </RowGroup>
         ) : null}

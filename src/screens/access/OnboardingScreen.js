@@ -79,6 +79,11 @@ export function OnboardingScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: SPACE.md, padding: SPACE.xl },
+  content: {
+    justifyContent: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.xl,
+    paddingTop: SPACE.xl,
+  },
   message: { marginBottom: SPACE.md },
 });

@@ -59,7 +59,7 @@ function TimeColumn({ item, date }) {
     );
   }
   return (
-    <View style={{ width }}>
+    <View style={{ minWidth: width }}>
       <Text variant="labelMedium" isTabular>
         {startTime ?? '00:00'}
       </Text>

@@ -54,7 +54,8 @@ export function ExportRow() {
   return (
     <>
       <ListRow
-        icon="tray-arrow-down"
+        icon={status === 'failed' ? 'alert-circle-outline' : 'tray-arrow-down'}
+        color={status === 'failed' ? 'error' : undefined}
         title={t('dataExport.title')}
         subtitle={subtitle}
         subtitleLineCount={3}

@@ -8,12 +8,14 @@ import { getPersonName } from './getPersonName';
 export function PersonRow({ person, detail, ...props }) {
   const { t } = useTranslation();
   const name = getPersonName(t, person);
+  const isAddressOnly = name === person.email;
   return (
     <ListRow
       {...props}
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={detail ?? (name === person.email ? null : person.email)}
+      titleLineCount={isAddressOnly ? 1 : undefined}
+      subtitle={detail ?? (isAddressOnly ? null : person.email)}
       subtitleLineCount={detail ? undefined : 1}
     />
   );

@@ -11,7 +11,6 @@ import { SPACE } from '../../constants/layout';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useTranslation } from '../../hooks/useTranslation';
 
-/** With `onMenu(note)` the row has an options button. */
 export const NoteRow = memo(function NoteRow({ note, onMenu }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -21,7 +20,7 @@ export const NoteRow = memo(function NoteRow({ note, onMenu }) {
     <View style={styles.row}>
       <Touchable
         onPress={() => navigation.navigate('Note', { noteId: note.id })}
-        style={[styles.content, !onMenu && styles.fullWidth]}
+        style={styles.content}
       >
         <View style={styles.titleLine}>
           {note.isPinned ? (
@@ -40,15 +39,13 @@ export const NoteRow = memo(function NoteRow({ note, onMenu }) {
           {getExcerpt(note.bodyMd) || t('notes.noText')}
         </Text>
       </Touchable>
-      {onMenu ? (
-        <IconButton
-          icon="dots-vertical"
-          color="onSurfaceVariant"
-          size={22}
-          label={t('common.optionsFor', { name: note.title })}
-          onPress={() => onMenu(note)}
-        />
-      ) : null}
+      <IconButton
+        icon="dots-vertical"
+        color="onSurfaceVariant"
+        size={22}
+        label={t('common.optionsFor', { name: note.title })}
+        onPress={() => onMenu(note)}
+      />
     </View>
   );
 });
@@ -56,7 +53,6 @@ export const NoteRow = memo(function NoteRow({ note, onMenu }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1, gap: 2, paddingLeft: SPACE.lg, paddingVertical: SPACE.md },
-  fullWidth: { paddingRight: SPACE.lg },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   title: { flex: 1 },
 });

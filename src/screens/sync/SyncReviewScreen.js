@@ -19,7 +19,10 @@ export function SyncReviewScreen({ navigation }) {
   const refusedEntries = useSelector(selectRefusedEntries);
   const copies = useSelector((state) => selectList(state, 'conflictCopies', 'byDocument'));
   const header = (
-    <Header title={t('sync.title')} caption={t('sync.pending', { count: pendingCount })} />
+    <Header
+      title={t('sync.title')}
+      caption={pendingCount > 0 ? t('sync.pending', { count: pendingCount }) : null}
+    />
   );
 
   if (refusedEntries.length + copies.length === 0) {

@@ -4,8 +4,8 @@ import { DateTimeChip } from '../../components/DateTimeChip';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useTranslation } from '../../hooks/useTranslation';
 
-/** The usual due dates as chips, and a picker for any other. */
-export function DateChoices({ date = null, onChange }) {
+/** The usual due dates as chips, and a picker for any other. `children` are further chips. */
+export function DateChoices({ title, date = null, onChange, children }) {
   const { t } = useTranslation();
   const { today } = useDateFormat();
   const presets = [
@@ -14,7 +14,7 @@ export function DateChoices({ date = null, onChange }) {
     { label: t('tasks.nextWeek'), date: addDays(getStartOfWeek(today), 7) },
   ];
   return (
-    <ChipGroup>
+    <ChipGroup title={title}>
       {presets.map((preset) => (
         <Chip
           key={preset.label}
@@ -32,6 +32,7 @@ export function DateChoices({ date = null, onChange }) {
         value={date}
         onChange={onChange}
       />
+      {children}
     </ChipGroup>
   );
 }

@@ -13,12 +13,13 @@ import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { ITEM_KINDS } from '../../constants/itemKinds';
 import { SPACE } from '../../constants/layout';
 import { useTranslation } from '../../hooks/useTranslation';
 import { selectNow } from '../../store/device/deviceSlice';
-import { selectTrashItems } from '../../store/trash/selectors';
+import { selectIsTrashLoading, selectTrashItems } from '../../store/trash/selectors';
 import { deleteTrashItems, restoreDocument } from '../../store/trash/thunks';
 
 const MAX_TITLE_PREVIEW_LENGTH = 200;
@@ -27,6 +28,7 @@ export function TrashScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const items = useSelector(selectTrashItems);
+  const isLoading = useSelector(selectIsTrashLoading);
   const now = useSelector(selectNow);
   const [menuItem, setMenuItem] = useState(null);
   const [itemsToDelete, setItemsToDelete] = useState(null);
@@ -87,8 +89,9 @@ export function TrashScreen() {
 
   return (
     <Screen header={header}>
-      {items.length > 0 ? (
+      {items.length > 0 || isLoading ? (
         <List
+          ListEmptyComponent={Skeleton}
           data={items}
           renderItem={renderRow}
           ListHeaderComponent={

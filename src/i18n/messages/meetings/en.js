@@ -74,12 +74,19 @@ export const englishMeetingMessages = {
       past: 'No past meetings',
       message: 'Plan one with an agenda, or bring in an invitation that you received.',
     },
-    tabs: {
+    sections: {
       agenda: 'Agenda',
       attendees: 'Attendees',
       minutes: 'Minutes',
       agreements: 'Agreements',
       actionItems: 'Action items',
+    },
+    tabs: {
+      agenda: 'Agenda',
+      attendees: 'Attendees',
+      minutes: 'Minutes',
+      agreements: 'Agreements',
+      actionItems: 'Actions',
     },
     agenda: {
       empty: 'There’s no agenda yet.',

@@ -79,6 +79,13 @@ export const spanishMeetingMessages = {
       past: 'No hay reuniones pasadas',
       message: 'Prepara una con su orden del día o importa una invitación que hayas recibido.',
     },
+    sections: {
+      agenda: 'Orden del día',
+      attendees: 'Asistentes',
+      minutes: 'Acta',
+      agreements: 'Acuerdos',
+      actionItems: 'Acciones',
+    },
     tabs: {
       agenda: 'Agenda',
       attendees: 'Asistentes',
@@ -205,7 +212,7 @@ export const spanishMeetingMessages = {
       review: 'Revisar y firmar',
       awaiting: 'Acta pendiente de tu firma',
       progress: 'Firmas: %{signedCount} de %{total}.',
-      declinedCount: { one: '1 rechazo.', other: '%{count} rechazos.' },
+      declinedCount: 'Rechazos: %{count}.',
       start: 'Continuar para firmar',
       continue: 'Continuar',
       confirmTitle: 'Confirma que eres tú',

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
     minHeight: MIN_TOUCH_SIZE,
     marginTop: -SPACE.lg,
-    paddingLeft: 64,
+    paddingLeft: 68,
     paddingRight: SPACE.lg,
   },
   details: { flexGrow: 1, paddingVertical: SPACE.md },

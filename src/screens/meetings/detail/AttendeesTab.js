@@ -49,7 +49,6 @@ function AttendeeRow({ meeting, attendee, onPress }) {
         person={attendee}
         detail={signedAt ? formatDateTime(signedAt) : outsiderDetail}
         trailing={<AttendeeBadge meeting={meeting} attendee={attendee} />}
-        hasChevron={Boolean(onPress)}
         onPress={onPress}
       />
       {declineReason ? (

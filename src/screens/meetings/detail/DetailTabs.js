@@ -1,34 +1,15 @@
-import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE, SPACE } from '../../../constants/layout';
 import { useTranslation } from '../../../hooks/useTranslation';
 
-/** How much of the previous tab stays in view. */
-const LEADING_WIDTH = 72;
-
 export function DetailTabs({ tabs, selectedTab, onSelect }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const scrollRef = useRef(null);
-  const [offsets, setOffsets] = useState({});
-  const selectedOffset = offsets[selectedTab] ?? 0;
-
-  useEffect(() => {
-    scrollRef.current.scrollTo({ x: Math.max(0, selectedOffset - LEADING_WIDTH) });
-  }, [selectedOffset]);
-
   return (
-    <ScrollView
-      ref={scrollRef}
-      role="tablist"
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={[styles.bar, { borderColor: colors.outlineVariant }]}
-      contentContainerStyle={styles.content}
-    >
+    <View role="tablist" style={[styles.bar, { borderColor: colors.outlineVariant }]}>
       {tabs.map((tab) => {
         const isSelected = tab === selectedTab;
         return (
@@ -37,35 +18,33 @@ export function DetailTabs({ tabs, selectedTab, onSelect }) {
             role="tab"
             aria-selected={isSelected}
             onPress={() => onSelect(tab)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setOffsets((previous) => ({ ...previous, [tab]: layout.x }))
-            }
             style={[styles.tab, isSelected && { borderColor: colors.primary }]}
           >
             <Text
-              variant="labelLarge"
+              variant="labelMedium"
               color={isSelected ? 'primary' : 'onSurfaceVariant'}
-              style={styles.label}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
             >
               {t(`meetings.tabs.${tab}`)}
             </Text>
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, marginHorizontal: -SPACE.lg, borderBottomWidth: 1 },
-  content: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
+  bar: {
+    flexDirection: 'row',
+    marginHorizontal: -SPACE.lg,
+    paddingHorizontal: SPACE.sm,
+    borderBottomWidth: 1,
   },
-  label: { fontSize: 14 },
   tab: {
+    flexGrow: 1,
+    flexShrink: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',

@@ -28,14 +28,32 @@ function SendFooter({ meeting, onOpenDialog }) {
   );
 }
 
-function CloseFooter({ onOpenDialog }) {
+function CloseButton({ onOpenDialog, ...props }) {
   const { t } = useTranslation();
   return (
     <Button
+      {...props}
       icon="lock-outline"
       label={t('meetings.close.action')}
       onPress={() => onOpenDialog('close')}
     />
+  );
+}
+
+function EmptyMinutesFooter({ meeting, onOpenDialog }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Button
+        icon="pencil-outline"
+        label={t('meetings.minutes.write')}
+        onPress={() =>
+          navigation.navigate('MeetingText', { meetingId: meeting.id, field: 'minutesMd' })
+        }
+      />
+      <CloseButton variant="text" isCompact onOpenDialog={onOpenDialog} />
+    </>
   );
 }
 
@@ -88,8 +106,10 @@ export function renderFooter(tab, props) {
   if (viewer.attendee && status === 'invited' && !isImported(meeting))
     return <ResponseFooter {...props} />;
   if (!viewer.canEdit) return null;
-  if (!PLANNING_TABS.includes(tab)) return <CloseFooter {...props} />;
-  return listRecipients(meeting).length > 0 ? <SendFooter {...props} /> : null;
+  if (PLANNING_TABS.includes(tab))
+    return listRecipients(meeting).length > 0 ? <SendFooter {...props} /> : null;
+  if (meeting.minutesMd.trim() === '') return <EmptyMinutesFooter {...props} />;
+  return <CloseButton onOpenDialog={props.onOpenDialog} />;
 }
 
 const styles = StyleSheet.create({

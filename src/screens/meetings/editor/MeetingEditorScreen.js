@@ -113,7 +113,7 @@ export function MeetingEditorScreen({ navigation, route }) {
               <FormField
                 control={control}
                 name="agendaMd"
-                label={t('meetings.tabs.agenda')}
+                label={t('meetings.sections.agenda')}
                 multiline
               />
             </Card>

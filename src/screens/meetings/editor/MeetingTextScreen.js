@@ -19,7 +19,7 @@ export function MeetingTextScreen({ navigation, route }) {
   const meeting = useDocument('meetings', meetingId);
   const editorRef = useRef(null);
   const tab = TABS_BY_FIELD[field];
-  const label = t(`meetings.tabs.${tab}`);
+  const label = t(`meetings.sections.${tab}`);
 
   // The screen stays mounted while it slides away, and "Close minutes" must see the last keystroke.
   useEffect(

@@ -14,7 +14,7 @@ export function PeopleField({ people, onChange }) {
   const [isPicking, setIsPicking] = useState(false);
   return (
     <View>
-      <SectionHeader title={t('meetings.tabs.attendees')} />
+      <SectionHeader title={t('meetings.sections.attendees')} />
       <RowGroup>
         {people.map((person) => (
           <PersonRow

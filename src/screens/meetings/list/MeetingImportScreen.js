@@ -80,7 +80,7 @@ export function MeetingImportScreen({ navigation, route }) {
         ) : null}
         {invitation.agendaMd ? (
           <View>
-            <SectionHeader title={t('meetings.tabs.agenda')} />
+            <SectionHeader title={t('meetings.sections.agenda')} />
             <Card isPadded>
               <Text numberOfLines={12}>{invitation.agendaMd}</Text>
             </Card>
@@ -88,7 +88,7 @@ export function MeetingImportScreen({ navigation, route }) {
         ) : null}
         {invitation.people.length > 0 ? (
           <View>
-            <SectionHeader title={t('meetings.tabs.attendees')} />
+            <SectionHeader title={t('meetings.sections.attendees')} />
             <RowGroup>
               {invitation.people.map((person) => (
                 <PersonRow key={person.email} person={person} />

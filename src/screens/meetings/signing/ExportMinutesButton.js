@@ -17,7 +17,7 @@ export function ExportMinutesButton({ meeting }) {
   const participants = useParticipants(meeting);
   const exporting = useRequest(() =>
     files.sharePdf({
-      fileName: toFileName(`${t('meetings.tabs.minutes')} - ${meeting.title}`, 'pdf'),
+      fileName: toFileName(`${t('meetings.sections.minutes')} - ${meeting.title}`, 'pdf'),
       html: buildMinutesHtml(meeting, { t, locale, participants, dateFormat }),
     }),
   );

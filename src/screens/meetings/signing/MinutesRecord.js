@@ -19,7 +19,7 @@ export function MinutesRecord({ meeting }) {
   const actionItems = listActionItems(meeting);
   const renderHeading = (tab) => (
     <Text role="heading" variant="titleSmall">
-      {t(`meetings.tabs.${tab}`)}
+      {t(`meetings.sections.${tab}`)}
     </Text>
   );
   const noneText = <Text color="onSurfaceVariant">{t('common.none')}</Text>;

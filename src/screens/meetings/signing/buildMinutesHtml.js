@@ -61,10 +61,10 @@ export function buildMinutesHtml(meeting, options) {
 <title>${escapeHtml(meeting.title)}</title><style>${STYLES}</style></head><body>
 <h1>${escapeHtml(meeting.title)}</h1>
 ${renderDetail(details.filter(Boolean).join(' · '))}
-${renderSection('meetings.tabs.attendees', `<p>${escapeHtml(participants.map(({ label }) => label).join(', '))}</p>`)}
-${renderSection('meetings.tabs.minutes', minutesHtml && `<div class="minutes">${minutesHtml}</div>`)}
-${renderSection('meetings.tabs.agreements', renderList(listAgreements(meeting).map(({ text }) => escapeHtml(text))))}
-${renderSection('meetings.tabs.actionItems', renderList(actionItems))}
+${renderSection('meetings.sections.attendees', `<p>${escapeHtml(participants.map(({ label }) => label).join(', '))}</p>`)}
+${renderSection('meetings.sections.minutes', minutesHtml && `<div class="minutes">${minutesHtml}</div>`)}
+${renderSection('meetings.sections.agreements', renderList(listAgreements(meeting).map(({ text }) => escapeHtml(text))))}
+${renderSection('meetings.sections.actionItems', renderList(actionItems))}
 ${renderSection('meetings.pdf.signatures', renderSignatures(meeting, options))}
 <br>${renderDetail(`SHA-256: ${meeting.minutesHash}`)}
 ${renderDetail(t('meetings.pdf.hashNote', { timeZone: dateFormat.timeZone }))}

@@ -8,7 +8,6 @@ import { Button } from '../../../components/Button';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { DateTimeChip } from '../../../components/DateTimeChip';
 import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
 import { SPACE } from '../../../constants/layout';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useTranslation } from '../../../hooks/useTranslation';
@@ -18,17 +17,6 @@ function listTags(columns) {
   const tags = columns.flat().flatMap((task) => task.tags);
   const tagsByKey = new Map(tags.map((tag) => [getTagKey(tag), tag]));
   return [...tagsByKey.keys()].sort().map((key) => tagsByKey.get(key));
-}
-
-function FilterGroup({ title, children }) {
-  return (
-    <View>
-      <Text role="heading" variant="labelMedium" color="onSurfaceVariant">
-        {title}
-      </Text>
-      <ChipGroup>{children}</ChipGroup>
-    </View>
-  );
 }
 
 /** Edits `filter` live. `columns` holds all the project's tasks, whose tags it offers. */
@@ -46,7 +34,7 @@ export function FilterSheet({ filter, columns, matchCount, onChange, onClose }) 
 
   return (
     <Sheet title={t('filters.title')} onClose={onClose}>
-      <FilterGroup title={t('tasks.priority')}>
+      <ChipGroup title={t('tasks.priority')}>
         {TASK_PRIORITIES.map((priority) => (
           <Chip
             key={priority}
@@ -56,9 +44,9 @@ export function FilterSheet({ filter, columns, matchCount, onChange, onClose }) 
             onPress={() => changeFilter({ priorities: toggleItem(filter.priorities, priority) })}
           />
         ))}
-      </FilterGroup>
+      </ChipGroup>
       {tags.length > 0 ? (
-        <FilterGroup title={t('tasks.tags')}>
+        <ChipGroup title={t('tasks.tags')}>
           {tags.map((tag) => (
             <Chip
               key={tag}
@@ -68,9 +56,9 @@ export function FilterSheet({ filter, columns, matchCount, onChange, onClose }) 
               onPress={() => changeFilter({ tags: toggleTag(filter.tags, tag) })}
             />
           ))}
-        </FilterGroup>
+        </ChipGroup>
       ) : null}
-      <FilterGroup title={t('tasks.due')}>
+      <ChipGroup title={t('tasks.due')}>
         {dueRanges.map(({ label, dueFrom, dueTo }) => (
           <Chip
             key={label}
@@ -96,7 +84,7 @@ export function FilterSheet({ filter, columns, matchCount, onChange, onClose }) 
           value={filter.dueTo}
           onChange={(dueTo) => changeFilter({ dueTo })}
         />
-      </FilterGroup>
+      </ChipGroup>
       <View style={styles.actions}>
         <Button variant="text" label={t('filters.clear')} onPress={() => onChange(EMPTY_FILTER)} />
         <Button

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useTheme } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 import { Divider } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
@@ -13,7 +12,6 @@ import { updateDocument } from '../../../store/documents/edits';
 export function ChecklistRow({ item, dragGesture, onMenu }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { colors } = useTheme();
   const checkbox = (
     <IconButton
       role="checkbox"
@@ -32,7 +30,7 @@ export function ChecklistRow({ item, dragGesture, onMenu }) {
     </GestureDetector>
   );
   return (
-    <View style={{ backgroundColor: colors.surface }}>
+    <View>
       <ListRow
         startControl={checkbox}
         title={item.text}

@@ -12,8 +12,20 @@ export function DueSheet({ due: { date, time }, onChange, onClose }) {
   const { today } = useDateFormat();
   return (
     <Sheet title={t('tasks.due')} onClose={onClose}>
-      <DateChoices date={date} onChange={(newDate) => onChange({ date: newDate })} />
-      <ChipGroup>
+      <DateChoices
+        title={t('dates.date')}
+        date={date}
+        onChange={(newDate) => onChange({ date: newDate })}
+      >
+        {date ? (
+          <Chip
+            icon="calendar-remove-outline"
+            label={t('tasks.noDate')}
+            onPress={() => onChange({ date: null })}
+          />
+        ) : null}
+      </DateChoices>
+      <ChipGroup title={t('dates.time')}>
         <DateTimeChip
           mode="time"
           icon="clock-outline"
@@ -27,13 +39,6 @@ export function DueSheet({ due: { date, time }, onChange, onClose }) {
             icon="close"
             label={t('tasks.removeTime')}
             onPress={() => onChange({ time: null })}
-          />
-        ) : null}
-        {date ? (
-          <Chip
-            icon="calendar-remove-outline"
-            label={t('tasks.noDate')}
-            onPress={() => onChange({ date: null })}
           />
         ) : null}
       </ChipGroup>

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
+import { useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { getDropIndex } from './getDropIndex';
@@ -11,6 +12,7 @@ const SHIFT_DURATION_MS = 150;
 /** `drag` holds `{ fromIndex, toIndex, offsetY, height }`, or null. */
 function SortableRow({ item, index, itemIds, heightsById, drag, renderRow, onMove }) {
   const itemId = item.id;
+  const { surface, primaryContainer } = useTheme().colors;
   const gesture = useMemo(
     () =>
       Gesture.Pan()
@@ -40,6 +42,10 @@ function SortableRow({ item, index, itemIds, heightsById, drag, renderRow, onMov
     };
   });
 
+  const fillStyle = useAnimatedStyle(() => ({
+    backgroundColor: drag.get()?.fromIndex === index ? primaryContainer : surface,
+  }));
+
   function handleLayout({ nativeEvent }) {
     const { height } = nativeEvent.layout;
     heightsById.modify((heights) => {
@@ -49,7 +55,7 @@ function SortableRow({ item, index, itemIds, heightsById, drag, renderRow, onMov
   }
 
   return (
-    <Animated.View style={style} onLayout={handleLayout}>
+    <Animated.View style={[style, fillStyle]} onLayout={handleLayout}>
       {renderRow(item, gesture)}
     </Animated.View>
   );
