@@ -14,9 +14,10 @@ export async function openApp(browser, { url, locale, theme, width, fontScale = 
     colorScheme: theme,
     locale,
   });
-  if (fontScale !== 1) await browserContext.addInitScript(scaleText, fontScale);
   const page = await browserContext.newPage();
   page.setDefaultTimeout(30_000);
+  // An init script would also run in sandboxed frames, which log a console error for it.
+  if (fontScale !== 1) page.on('domcontentloaded', () => page.evaluate(scaleText, fontScale));
   const t = (key, values) => i18n.t(key, { ...values, locale });
   const findVisible = (locator) => locator.filter({ visible: true }).last();
 

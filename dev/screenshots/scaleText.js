@@ -1,5 +1,5 @@
 /**
- * Runs in the page before the app. Multiplies the font size and line height of each text by
+ * Runs in the page. Multiplies the font size and line height of each text by
  * `fontScale`, as a phone's text size setting does. It does not reach WebView content,
  * `adjustsFontSizeToFit` or the `fontScale` of `useWindowDimensions`.
  */
@@ -25,7 +25,7 @@ export function scaleText(fontScale) {
     return { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) };
   }
 
-  new MutationObserver(() => {
+  function scaleNewElements() {
     const elements = [...document.querySelectorAll(textSelector)].filter(
       (element) => !scaledElements.has(element),
     );
@@ -34,5 +34,8 @@ export function scaleText(fontScale) {
       Object.assign(element.style, styles[index]);
       scaledElements.add(element);
     });
-  }).observe(document, { childList: true, subtree: true });
+  }
+
+  scaleNewElements();
+  new MutationObserver(scaleNewElements).observe(document, { childList: true, subtree: true });
 }
