@@ -7,12 +7,19 @@ import { Touchable } from './Touchable';
 
 const IDLE_COLORS = { fill: 'surfaceVariant', content: 'onSurface' };
 const SELECTED_COLORS = { fill: 'onSurface', content: 'surface' };
-const CHECKED_COLORS = { fill: 'primaryContainer', content: 'onPrimaryContainer' };
+const TINTED_COLORS = { fill: 'primaryContainer', content: 'onPrimaryContainer' };
 
-/** A pill that is a button, or with `role` a checkbox, a radio or a tab. */
-export function Chip({ label, icon, role = 'button', isSelected = false, ...props }) {
+/** A pill that is a button, or with `role` a checkbox, a radio or a tab. `isTinted` selects in blue. */
+export function Chip({
+  label,
+  icon,
+  role = 'button',
+  isSelected = false,
+  isTinted = role === 'checkbox',
+  ...props
+}) {
   const { colors } = useTheme();
-  const selectedColors = role === 'checkbox' ? CHECKED_COLORS : SELECTED_COLORS;
+  const selectedColors = isTinted ? TINTED_COLORS : SELECTED_COLORS;
   const { fill, content } = isSelected ? selectedColors : IDLE_COLORS;
   const isCheckable = role === 'checkbox' || role === 'radio';
   const iconName = isCheckable && isSelected ? 'check' : icon;

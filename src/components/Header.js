@@ -43,7 +43,13 @@ export function TabHeader({ title, caption, children }) {
             {caption}
           </Text>
         ) : null}
-        <Text role="heading" variant="headlineMedium" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        <Text
+          role="heading"
+          variant="headlineMedium"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+        >
           {title}
         </Text>
       </View>

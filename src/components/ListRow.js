@@ -18,6 +18,7 @@ export function ListRow({
   endControl,
   hasChevron = false,
   color,
+  subtitleColor = 'onSurfaceVariant',
   titleVariant = 'labelLarge',
   titleLineCount = 2,
   subtitleLineCount = 2,
@@ -49,7 +50,7 @@ export function ListRow({
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="bodySmall" color="onSurfaceVariant" numberOfLines={subtitleLineCount}>
+            <Text variant="bodySmall" color={subtitleColor} numberOfLines={subtitleLineCount}>
               {subtitle}
             </Text>
           ) : null}

@@ -73,7 +73,7 @@ describe('an action item', () => {
   async function openActionItems(fields) {
     await addDraft(marta, fields);
     await openMeeting(app);
-    await app.openTab('Action items');
+    await app.openTab('Actions');
   }
 
   async function typeActionItem() {

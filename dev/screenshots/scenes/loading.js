@@ -66,6 +66,7 @@ export const SCENES = {
         await captureSkeleton(tabName);
       }
       await openTab('more');
+      await capture('more');
       await capturePushedScreen('assistant', pressText, 'more.assistant');
       await capturePushedScreen('voice', pressText, 'voice.title');
       await capturePushedScreen('scripts', pressText, 'more.scripts');

@@ -14,6 +14,8 @@ ATTENDEE;CN=Jon Larrea:mailto:jon@example.com
 END:VEVENT
 END:VCALENDAR`;
 
+const LONG_ADDRESS = 'maria.fernandez-villaverde@international-supplier.example';
+
 const REVIEW_TITLES = ['Supplier contract review', 'Revisión del contrato del proveedor'];
 
 async function openMeeting({ localize, openTab, pressText }, titles) {
@@ -127,6 +129,8 @@ export const SCENES = {
       await pressText(t('meetings.attendees.add'));
       await fillField(t('meetings.attendees.searchLabel'), 'jon');
       await capture('people');
+      await fillField(t('meetings.attendees.searchLabel'), LONG_ADDRESS);
+      await app.page.keyboard.press('Enter');
       await pressText(t('common.done'));
       await pressText(t('common.save'));
       await pressText(t('meetings.agenda.write'));
@@ -137,6 +141,8 @@ export const SCENES = {
         await openDetailTab(app, tab);
         await capture(`empty-${tab}`);
       }
+      await openDetailTab(app, 'attendees');
+      await capture('long-address');
       await goBack();
       await importFile(app, 'notes.ics', 'Not an invitation');
       await app.page.getByText(t('meetings.import.reading')).waitFor({ state: 'hidden' });

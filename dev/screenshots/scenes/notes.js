@@ -24,7 +24,7 @@ async function expectValue(input, expectedText) {
 export const SCENES = {
   notes: {
     async run({ t, localize, capture, closeSheet, findText, openTab, pressLabel, pressText }) {
-      await findText(localize('Site visit', 'Visita al local')).scrollIntoViewIfNeeded();
+      await findText(localize('Lease questions', 'Dudas del alquiler')).scrollIntoViewIfNeeded();
       await capture('home');
       await openTab('notes');
       await capture('usual');

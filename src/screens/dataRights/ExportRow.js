@@ -54,10 +54,10 @@ export function ExportRow() {
   return (
     <>
       <ListRow
-        icon={status === 'failed' ? 'alert-circle-outline' : 'tray-arrow-down'}
-        color={status === 'failed' ? 'error' : undefined}
+        icon="tray-arrow-down"
         title={t('dataExport.title')}
         subtitle={subtitle}
+        subtitleColor={status === 'failed' ? 'error' : undefined}
         subtitleLineCount={3}
         aria-live="polite"
         trailing={isBuilding ? <ActivityIndicator color={colors.primary} /> : null}

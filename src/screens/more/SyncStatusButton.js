@@ -6,17 +6,21 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { MIN_TOUCH_SIZE, SPACE } from '../../constants/layout';
 import { useTranslation } from '../../hooks/useTranslation';
-import { selectPendingCount } from '../../store/sync/syncSlice';
+import { selectIsAnyLoading, selectPendingCount } from '../../store/sync/syncSlice';
 
 export function SyncStatusButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const pendingCount = useSelector(selectPendingCount);
+  const isLoading = useSelector(selectIsAnyLoading);
+  const isSynced = pendingCount === 0 && !isLoading;
   return (
     <Touchable onPress={() => navigation.navigate('SyncReview')} style={styles.button}>
-      <Icon name={pendingCount > 0 ? 'cloud-upload-outline' : 'cloud-check-outline'} size={18} />
+      <Icon name={isSynced ? 'cloud-check-outline' : 'cloud-sync-outline'} size={18} />
       <Text variant="bodySmall" color="onSurfaceVariant">
-        {t('sync.pending', { count: pendingCount })}
+        {isLoading && pendingCount === 0
+          ? t('common.loading')
+          : t('sync.pending', { count: pendingCount })}
       </Text>
     </Touchable>
   );

@@ -19,7 +19,8 @@ import { ITEM_KINDS } from '../../constants/itemKinds';
 import { SPACE } from '../../constants/layout';
 import { useTranslation } from '../../hooks/useTranslation';
 import { selectNow } from '../../store/device/deviceSlice';
-import { selectIsTrashLoading, selectTrashItems } from '../../store/trash/selectors';
+import { selectIsAnyLoading } from '../../store/sync/syncSlice';
+import { selectTrashItems } from '../../store/trash/selectors';
 import { deleteTrashItems, restoreDocument } from '../../store/trash/thunks';
 
 const MAX_TITLE_PREVIEW_LENGTH = 200;
@@ -28,7 +29,7 @@ export function TrashScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const items = useSelector(selectTrashItems);
-  const isLoading = useSelector(selectIsTrashLoading);
+  const isLoading = useSelector(selectIsAnyLoading);
   const now = useSelector(selectNow);
   const [menuItem, setMenuItem] = useState(null);
   const [itemsToDelete, setItemsToDelete] = useState(null);

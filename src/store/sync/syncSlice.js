@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { COLLECTION_NAMES } from '../../../functions/domain/collectionRegistry';
 import { selectIsOnline } from '../device/deviceSlice';
 
 /** A collection has no status until it has been read from the device's storage. */
@@ -27,3 +28,9 @@ export function selectIsLoading(state, collection) {
   const status = state.sync.statusByCollection[collection];
   return status === undefined || (status === 'partial' && selectIsConnected(state));
 }
+
+/** The profile is left out because it has no first sync, and so stays `partial`. */
+export const selectIsAnyLoading = (state) =>
+  COLLECTION_NAMES.some(
+    (collection) => collection !== 'profile' && selectIsLoading(state, collection),
+  );

@@ -2,7 +2,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import { COLLECTION_NAMES } from '../../../functions/domain/collectionRegistry';
 import { compareByField } from '../../utils/sortedArrays';
 import { selectList } from '../documents/selectors';
-import { selectIsLoading } from '../sync/syncSlice';
 
 const trashListSelectors = COLLECTION_NAMES.map(
   (collection) => (state) => selectList(state, collection, 'trash'),
@@ -21,8 +20,3 @@ export const selectTrashItems = createSelector(trashListSelectors, (...lists) =>
     )
     .sort(compareByField('trashedAt', 'desc')),
 );
-
-export const selectIsTrashLoading = (state) =>
-  COLLECTION_NAMES.some(
-    (collection) => collection !== 'profile' && selectIsLoading(state, collection),
-  );

@@ -63,6 +63,7 @@ export function FilterSheet({ filter, columns, matchCount, onChange, onClose }) 
           <Chip
             key={label}
             role="radio"
+            isTinted
             label={label}
             isSelected={dueFrom === filter.dueFrom ? dueTo === filter.dueTo : null}
             onPress={() => changeFilter({ dueFrom, dueTo })}

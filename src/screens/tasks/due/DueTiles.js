@@ -6,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { SPACE } from '../../../constants/layout';
+import { useIsLoading } from '../../../hooks/useDocuments';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { selectDueCounts } from '../../../store/tasks/dueSelectors';
 import { DUE_LIST_APPEARANCE } from '../taskAppearance';
@@ -14,6 +15,7 @@ export function DueTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const counts = useSelector(selectDueCounts);
+  const isLoading = useIsLoading('tasks');
   return (
     <View style={styles.tiles}>
       {Object.entries(DUE_LIST_APPEARANCE).map(([listName, { icon, color }]) => (
@@ -26,13 +28,13 @@ export function DueTiles() {
             <View style={styles.summary}>
               <Icon name={icon} color={color} />
               <Text
-                variant="titleLarge"
+                variant={counts[listName] < 100 ? 'titleLarge' : 'titleSmall'}
                 isTabular
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 style={styles.count}
               >
-                {counts[listName]}
+                {isLoading && counts[listName] === 0 ? '–' : counts[listName]}
               </Text>
             </View>
             <Text variant="labelMedium" color="onSurfaceVariant" numberOfLines={1}>
@@ -48,7 +50,7 @@ export function DueTiles() {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: 10 },
   tile: { flex: 1 },
-  content: { padding: SPACE.md, gap: 2 },
-  summary: { flexDirection: 'row', alignItems: 'center' },
+  content: { flexGrow: 1, justifyContent: 'space-between', padding: SPACE.md, gap: 2 },
+  summary: { minHeight: 28, flexDirection: 'row', alignItems: 'center' },
   count: { flex: 1, textAlign: 'right' },
 });

@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { RADIUS, SPACE } from '../../../constants/layout';
-import { useDocument } from '../../../hooks/useDocuments';
+import { useDocument, useIsLoading } from '../../../hooks/useDocuments';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { selectColumn, selectColumns } from '../../../store/tasks/selectors';
 import { pickTone } from '../../../utils/pickTone';
@@ -24,6 +24,7 @@ export const ProjectCard = memo(function ProjectCard({ projectId, onMenu, style 
   const project = useDocument('projects', projectId);
   const taskCount = useSelector((state) => selectTaskCount(state, projectId));
   const doneCount = useSelector((state) => selectColumn(state, projectId, 'done').length);
+  const isCountPending = useIsLoading('tasks') && taskCount === 0;
   const openLabel = t('projects.openCount', { count: taskCount - doneCount });
   const rowProps = {
     titleVariant: 'titleSmall',
@@ -37,7 +38,7 @@ export const ProjectCard = memo(function ProjectCard({ projectId, onMenu, style 
           {...rowProps}
           leading={<IconTile icon="inbox" tone="primary" />}
           title={t('projects.inbox')}
-          subtitle={openLabel}
+          subtitle={isCountPending ? t('common.loading') : openLabel}
           hasChevron
         />
       </Card>
@@ -50,7 +51,11 @@ export const ProjectCard = memo(function ProjectCard({ projectId, onMenu, style 
         {...rowProps}
         leading={<IconTile icon="folder-outline" tone={tone} />}
         title={project.name}
-        subtitle={`${openLabel} · ${t('projects.doneCount', { count: doneCount })}`}
+        subtitle={
+          isCountPending
+            ? t('common.loading')
+            : `${openLabel} · ${t('projects.doneCount', { count: doneCount })}`
+        }
         endControl={
           <IconButton
             icon="dots-vertical"
