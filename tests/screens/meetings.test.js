@@ -134,6 +134,28 @@ test('a converted action item is a task that links back to the meeting', async (
   ]);
 });
 
+test('opening a sheet hides an earlier toast', async () => {
+  await openSentMeeting();
+  await app.findByText('Invitations sent');
+
+  await openMenu();
+
+  expect(app.queryByText('Invitations sent')).toBeNull();
+});
+
+test.each([
+  ['', ['Write the minutes', 'Close minutes']],
+  ['Agreed.', ['Close minutes']],
+])('with the minutes %j, the footer offers %j', async (minutesMd, expectedLabels) => {
+  await addDraft(marta, { minutesMd });
+  await openMeeting(app);
+
+  await app.openTab('Minutes');
+
+  const buttons = app.getAllByRole('button', { name: /^(Write the|Close) minutes$/ });
+  expect(buttons.map(({ props }) => props.accessibilityLabel)).toEqual(expectedLabels);
+});
+
 test('closing includes the last keystroke', async () => {
   await addDraft(marta);
   await openMeeting(app);

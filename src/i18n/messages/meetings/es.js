@@ -212,7 +212,7 @@ export const spanishMeetingMessages = {
       review: 'Revisar y firmar',
       awaiting: 'Acta pendiente de tu firma',
       progress: 'Firmas: %{signedCount} de %{total}.',
-      declinedCount: 'Rechazos: %{count}.',
+      declinedCount: { one: 'Hay 1 rechazo.', other: 'Hay %{count} rechazos.' },
       start: 'Continuar para firmar',
       continue: 'Continuar',
       confirmTitle: 'Confirma que eres tú',
