@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { toInstant } from '../../functions/domain/dates.js';
 import { HOUR_MS } from '../../functions/domain/durations.js';
 import { getAudioKey } from '../../functions/domain/voice/audioKey.js';
-import { summarizeTranscript } from '../../functions/src/voice/summarizeTranscript.js';
+import {
+  buildSummaryFields,
+  summarizeWithRules,
+} from '../../functions/src/voice/summarizeTranscript.js';
 import { synthesizeAudio } from './synthesizeAudio.js';
 
 const SEGMENT_DURATION_S = 10;
@@ -65,9 +68,9 @@ export async function buildReadyVoiceNote(context, { uid, voiceNoteId, lang, tex
   await context.objectStorage.putObject(getAudioKey(uid, voiceNoteId), synthesizeAudio(durationS), {
     contentType: 'audio/aac',
   });
-  const summaryFields = await summarizeTranscript(
-    { modelClient: { hasChat: false } },
-    { voiceNoteId, segments, lang },
+  const summaryFields = buildSummaryFields(
+    { id: voiceNoteId },
+    summarizeWithRules({ segments, lang }),
   );
   return { ...summaryFields, status: 'ready', lang, durationS, segments, waveform: WAVEFORM };
 }

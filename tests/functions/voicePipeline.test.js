@@ -1,48 +1,17 @@
 import { buffer } from 'node:stream/consumers';
 import { synthesizeAudio } from '../../dev/seed/synthesizeAudio.js';
 import { MINUTE_MS } from '../../functions/domain/durations.js';
-import { MAX_AUDIO_BYTE_COUNT } from '../../functions/domain/voice/collections.js';
-import { TRIGGERS } from '../../functions/src/features.js';
 import { claimLease } from '../../functions/src/jobs/claimLease.js';
-import { createMember } from '../support/members.js';
-import {
-  buildChatReply,
-  buildTranscriptionReply,
-  listModelRequests,
-  scriptModelReplies,
-} from '../support/models.js';
-import { buildRejection, setUpServer } from '../support/server.js';
-import { uploadVoiceNote } from '../support/uploadVoiceNote.js';
+import { listModelRequests } from '../support/models.js';
+import { setUpServer } from '../support/server.js';
+import { AUDIO, SERVER_ERROR, setUpVoicePipeline } from '../support/voicePipeline.js';
 
 const server = setUpServer();
+const { member, runJobs, uploadNote, processNote, scriptTranscription, writeWithTrigger } =
+  setUpVoicePipeline(server);
 
-/** Three clips: speech starts at 0, 10 and 20 seconds. */
-const AUDIO = synthesizeAudio(38);
-const SERVER_ERROR = { status: 500, body: 'Internal error' };
-
-let uid;
-beforeEach(async () => {
-  ({ uid } = await createMember(server.context));
-});
-
-const runJobs = () => server.runJob('resumeVoiceJobs');
-const uploadNote = (audio = AUDIO, lang = 'en') =>
-  uploadVoiceNote(server.context, { uid, audio, lang });
-const countRequests = async () => (await listModelRequests(uid, 'transcription')).length;
+const countRequests = async () => (await listModelRequests(member.uid, 'transcription')).length;
 const listTexts = ({ segments }) => segments.map(({ text }) => text);
-
-const scriptTranscription = (...replies) =>
-  scriptModelReplies(
-    uid,
-    'transcription',
-    replies.map((reply) => (typeof reply === 'string' ? buildTranscriptionReply(reply) : reply)),
-  );
-
-async function processNote(...uploadArguments) {
-  const note = await uploadNote(...uploadArguments);
-  await runJobs();
-  return note;
-}
 
 async function runRetries(runCount) {
   for (let runIndex = 0; runIndex < runCount; runIndex += 1) {
@@ -139,7 +108,7 @@ describe('transcription', () => {
 
     const { lang, corrections, ...fields } = await note.read();
     expect([lang, corrections, listTexts(fields)]).toEqual(['es', {}, ['Uno.', 'Dos.', 'Tres.']]);
-    expect((await listModelRequests(uid, 'transcription'))[0].language).toBe('es');
+    expect((await listModelRequests(member.uid, 'transcription'))[0].language).toBe('es');
   });
 });
 
@@ -219,14 +188,7 @@ describe('deletion', () => {
   test('purging a note from Trash removes its audio', async () => {
     const note = await uploadNote();
     await note.noteReference.update({ trashedAt: '2026-01-01T00:00:00.000Z' });
-    const before = await note.noteReference.get();
-    await server.runJob('purgeTrash');
-
-    const data = { before, after: await note.noteReference.get() };
-    await TRIGGERS.processVoiceNote.handle(server.context, {
-      params: { uid, voiceNoteId: note.id },
-      data,
-    });
+    await writeWithTrigger(note, () => server.runJob('purgeTrash'));
 
     await expectNoTrace(note);
   });
@@ -236,71 +198,5 @@ describe('deletion', () => {
     await note.call('removeOrphanedAudio');
 
     expect(await server.context.objectStorage.hasObject(note.audioKey)).toBe(true);
-  });
-});
-
-describe('summary', () => {
-  const TEXTS = ['El alquiler de la oficina sube en marzo.', 'Vale.', 'Hay que enviar el plano.'];
-
-  test('quotes key sentences in the recording’s language when the chat model fails', async () => {
-    await scriptTranscription(...TEXTS);
-
-    expect(await (await processNote(AUDIO, 'es')).read()).toMatchObject({
-      summary: TEXTS[0],
-      summarySource: 'key_sentences',
-      proposals: [{ kind: 'key_point' }, { kind: 'action_item', text: 'Enviar el plano' }],
-    });
-  });
-
-  test('asks the chat model in the recording’s language, and keeps items with a real segment', async () => {
-    await scriptTranscription(...TEXTS);
-    const items = [2, 7].map((segmentIndex) => ({
-      kind: 'action_item',
-      text: `Tarea ${segmentIndex}`,
-      segmentIndex,
-    }));
-    await scriptModelReplies(uid, 'chat', [
-      buildChatReply({ summary: 'Sube el alquiler.', items }),
-    ]);
-
-    const note = await (await processNote(AUDIO, 'es')).read();
-
-    expect(note).toMatchObject({
-      summary: 'Sube el alquiler.',
-      summarySource: 'model',
-      proposals: [{ text: 'Tarea 2', startS: note.segments[2].startS }],
-    });
-    expect((await listModelRequests(uid, 'chat'))[0].messages[0].content).toContain(
-      'Write in Spanish',
-    );
-  });
-});
-
-describe('signed URLs', () => {
-  test.each([
-    ['createAudioPlaybackUrl', {}, 'audio_missing'],
-    ['createAudioUploadUrl', { byteCount: 1 }, 'voice_note_missing'],
-    ['transcribeAgain', { lang: 'en' }, 'audio_missing'],
-  ])('%s does not reach another member’s note', async (name, data, reason) => {
-    const note = await uploadNote();
-    const otherMember = await createMember(server.context);
-
-    await expect(
-      server.callFunction(name, { ...data, voiceNoteId: note.id }, otherMember),
-    ).rejects.toMatchObject(buildRejection(reason));
-  });
-
-  test('refuses a file over the size limit', async () => {
-    const note = await uploadNote();
-
-    await expect(
-      note.call('createAudioUploadUrl', { byteCount: MAX_AUDIO_BYTE_COUNT + 1 }),
-    ).rejects.toMatchObject(buildRejection('invalid_input'));
-  });
-
-  test('gives no upload URL once the audio has arrived', async () => {
-    const note = await uploadNote();
-
-    expect(await note.call('createAudioUploadUrl', { byteCount: 1 })).toEqual({ url: null });
   });
 });

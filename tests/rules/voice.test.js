@@ -12,6 +12,9 @@ testOwnedCollection(setUpRules(), {
     { segments: [{ startS: 0, endS: 1, text: 'Forged' }] },
     { summary: 'Forged' },
     { proposals: [] },
+    { formerProposals: [] },
+    { summarySource: 'model' },
+    { summaryCorrectionsHash: null },
     { audioKey: 'users/otherMember/voiceNotes/note.m4a' },
   ],
 });

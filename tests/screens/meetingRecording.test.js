@@ -47,6 +47,29 @@ test('the microphone stays off until consent is confirmed, and the note belongs 
   await waitForDocuments(marta, 'voiceNotes', [{ meetingId, title: 'Supplier review' }]);
 });
 
+test('a correction does not offer again what the meeting already has', async () => {
+  const voiceNoteId = await addReadyVoiceNote(marta, {
+    meetingId,
+    summarySource: 'key_sentences',
+    texts: ['The quote is fifteen thousand.', 'We agreed on payment at 45 days.', 'Okay.'],
+  });
+  const app = await launchAtMeeting();
+  await app.pressText('Review 2 proposals');
+  await app.pressText('Add 2 to the meeting');
+  await app.findByText('2 proposals added');
+
+  await server.context.db
+    .doc(`users/${marta.uid}/voiceNotes/${voiceNoteId}`)
+    .update('corrections', {
+      0: 'The quote is fifty thousand.',
+      10_000: 'We agreed on payment at 40 days.',
+      20_000: 'Jon will draft the offer.',
+    });
+
+  await app.pressText('Review 1 proposal');
+  expect(await app.findByText('Jon will draft the offer')).toBeTruthy();
+});
+
 describe('proposals', () => {
   beforeEach(() =>
     addReadyVoiceNote(marta, {

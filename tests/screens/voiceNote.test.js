@@ -1,7 +1,7 @@
 import { launchSignedIn, server } from '../support/app/launchApp';
 import { addReadyVoiceNote, openVoiceNote, openVoiceNotes } from '../support/app/voice';
 import { waitForDocuments } from '../support/app/waitForDocuments';
-import { buildTranscriptionReply, scriptModelReplies } from '../support/models';
+import { buildChatReply, buildTranscriptionReply, scriptModelReplies } from '../support/models';
 
 let member;
 beforeEach(async () => {
@@ -31,14 +31,54 @@ test('tapping a segment plays from it at the chosen speed, and the transcript fo
   expect(await app.findByRole('button', { selected: true, name: /floor plan/ })).toBeTruthy();
 });
 
+test('skipping moves 15 seconds, within the recording', async () => {
+  const app = await launchWithNote();
+  await app.pressLabel('Back 15 seconds');
+  await app.pressLabel('Forward 15 seconds');
+  await app.pressLabel('Play');
+
+  await app.findByLabelText('Pause');
+  expect(app.device.speaker.positionS).toBe(15);
+});
+
+async function correctFirstSegment(app, text) {
+  await app.pressLabel('Correct the text at 00:00');
+  await app.fillField('What was said', text);
+  await app.pressText('Save');
+}
+
 test('a correction is saved beside the server’s transcript', async () => {
   const app = await launchWithNote();
-  await app.pressLabel('Correct the text at 00:00');
-  await app.fillField('What was said', 'We looked at the four-year lease.');
-  await app.pressText('Save');
+  await correctFirstSegment(app, 'We looked at the four-year lease.');
 
   expect(await app.findByText('We looked at the four-year lease.')).toBeTruthy();
   await expectVoiceNote({ corrections: { 0: 'We looked at the four-year lease.' } });
+});
+
+test('a correction reaches the proposals, and a task that was added is not offered again', async () => {
+  const app = await launchWithNote({
+    texts: ['I need to send the flower plant.'],
+    summarySource: 'key_sentences',
+  });
+  await app.pressText('Add task');
+  await correctFirstSegment(app, 'I need to send the floor plan.');
+
+  await app.findByText('Send the floor plan');
+  expect(app.getByText('View task')).toBeTruthy();
+});
+
+test('one tap makes a chat summary again after a correction', async () => {
+  await scriptModelReplies(member.uid, 'chat', [
+    buildChatReply({ summary: 'A four-year lease.', items: [] }),
+  ]);
+  const app = await launchWithNote();
+  await correctFirstSegment(app, 'We looked at the four-year lease.');
+  await expectVoiceNote({ corrections: { 0: expect.any(String) } });
+
+  await app.pressText('Update summary');
+
+  await app.findByText('A four-year lease.');
+  expect(app.queryByText('This summary is from before your corrections.')).toBeNull();
 });
 
 test('renames a note', async () => {

@@ -13,7 +13,8 @@ const SPOKEN_FILLERS = `
 
 const STOP_WORDS = new Set(listWords([...eng, ...spa, SPOKEN_FILLERS].join(' ')));
 
-function listTerms(sentence) {
+/** Returns the distinct stems of `sentence`, without stop words. */
+export function listTerms(sentence) {
   const words = listWords(sentence).filter((word) => word.length > 2 && !STOP_WORDS.has(word));
   return [...new Set(words.map((word) => word.slice(0, STEM_LENGTH)))];
 }

@@ -21,7 +21,8 @@ export const VOICE_COLLECTIONS = {
    *   and `ready` or `failed` with a `failureReason`
    * - `segments`: `[{ startS, endS, text }]`; read them through `listSegments`
    * - `summary`, and `summarySource`: `model` or `key_sentences`
-   * - `proposals`: `[{ id, kind, text, startS }]`
+   * - `summaryCorrectionsHash`: the `hashCorrections` of the text that was summarized
+   * - `proposals`: `[{ id, kind, text, startS }]`, and `formerProposals`: those they replaced
    * - `waveform`: levels from 0 to 1
    */
   voiceNotes: defineCollection({

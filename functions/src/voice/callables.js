@@ -11,7 +11,7 @@ const UPLOAD_URL_LIFETIME_S = 15 * 60;
 /** Outlasts the longest recording, played with pauses. */
 const PLAYBACK_URL_LIFETIME_S = 3 * 60 * 60;
 
-const TRANSCRIPTION_RATE_LIMITS = [{ maxCount: 120, windowMs: HOUR_MS }];
+const MODEL_RATE_LIMITS = [{ maxCount: 120, windowMs: HOUR_MS }];
 
 /** `handle(context, target, data)` gets the references of the caller's own voice note. */
 function defineCallable({ fields, handle, ...options }) {
@@ -83,14 +83,21 @@ export const VOICE_CALLABLES = {
     handle: createAudioUploadUrl,
   }),
   confirmAudioUpload: defineCallable({
-    rateLimits: TRANSCRIPTION_RATE_LIMITS,
+    rateLimits: MODEL_RATE_LIMITS,
     handle: (context, target) => queueJob(context, target, { fromStatuses: ['uploading'] }),
   }),
   transcribeAgain: defineCallable({
     fields: { lang: languageSchema },
-    rateLimits: TRANSCRIPTION_RATE_LIMITS,
+    rateLimits: MODEL_RATE_LIMITS,
     handle: (context, target, { lang }) =>
       queueJob(context, target, { fromStatuses: ['failed', 'ready'], lang }),
+  }),
+  summarizeAgain: defineCallable({
+    fields: { correctionsHash: z.uuid().nullable() },
+    rateLimits: MODEL_RATE_LIMITS,
+    options: { timeoutSeconds: 150 },
+    handle: async (...parameters) =>
+      (await import('./updateSummary.js')).summarizeAgain(...parameters),
   }),
   createAudioPlaybackUrl: defineCallable({
     async handle(context, { audioKey }) {

@@ -1,6 +1,7 @@
+import { isSummaryOutdated } from '../../domain/voice/summaryState.js';
 import { forEachConcurrently } from '../jobs/forEachConcurrently.js';
 import { VOICE_CALLABLES } from './callables.js';
-import { removeOrphanedAudio } from './references.js';
+import { getReferences, removeOrphanedAudio } from './references.js';
 
 /** The temporary directory counts as memory, and holds two copies of each recording. */
 const PIPELINE_OPTIONS = { timeoutSeconds: 540, memory: '1GiB', concurrency: 4 };
@@ -15,6 +16,10 @@ async function handleVoiceNoteChange(context, { params: noteKey, data: { before,
   const isTranscribing = (snapshot) => snapshot.data()?.status === 'transcribing';
   if (!after.exists) await removeOrphanedAudio(context, noteKey);
   else if (isTranscribing(after) && !isTranscribing(before)) await runJob(context, noteKey);
+  else if (after.data().summarySource === 'key_sentences' && isSummaryOutdated(after.data())) {
+    const { updateKeySentences } = await import('./updateSummary.js');
+    await updateKeySentences(context, getReferences(context, noteKey).noteReference);
+  }
 }
 
 /** Runs them at the same time: each can take most of the function's timeout. */

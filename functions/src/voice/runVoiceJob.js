@@ -9,7 +9,7 @@ import { buildUpdate } from '../sync/syncedWrites.js';
 import { decodeAudio, remuxAudio } from './ffmpeg.js';
 import { getReferences, removeOrphanedAudio } from './references.js';
 import { measureAudio } from './splitAudio.js';
-import { summarizeTranscript } from './summarizeTranscript.js';
+import { buildSummaryFields, summarizeTranscript } from './summarizeTranscript.js';
 import { runInTemporaryDirectory, transcribeAudio } from './transcribeAudio.js';
 
 /** A run starts no request after this duration, so it ends within the 9-minute function timeout. */
@@ -90,7 +90,7 @@ async function transcribeUntilDeadline(run, audioPath) {
 }
 
 async function processAudio(run) {
-  const { context, uid, voiceNoteId, job, progress } = run;
+  const { context, uid, noteReference, job, progress } = run;
   const isComplete = await runInTemporaryDirectory(async (directory) =>
     transcribeUntilDeadline(run, await prepareAudio(run, directory)),
   );
@@ -99,13 +99,10 @@ async function processAudio(run) {
 
   await saveRun(run, progress, { status: 'summarizing' });
   const { segments } = progress;
-  const summaryFields = await summarizeTranscript(context, {
-    uid,
-    voiceNoteId,
-    segments,
-    lang: job.lang,
-  });
-  return saveRun(run, null, { ...summaryFields, segments, corrections: {}, status: 'ready' });
+  const summary = await summarizeTranscript(context, { uid, segments, lang: job.lang });
+  const changes = { segments, corrections: {}, status: 'ready' };
+  const voiceNote = { ...(await noteReference.get()).data(), ...changes, id: noteReference.id };
+  return saveRun(run, null, { ...changes, ...buildSummaryFields(voiceNote, summary) });
 }
 
 function handleFailure(run, error) {

@@ -1,10 +1,11 @@
 import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
-import { deriveId } from '../../domain/deriveId.js';
 import { MINUTE_MS } from '../../domain/durations.js';
 import { selectKeySentences } from '../../domain/text/selectKeySentences.js';
+import { assignProposalIds } from '../../domain/voice/assignProposalIds.js';
 import { PROPOSAL_KINDS } from '../../domain/voice/collections.js';
 import { proposeItems } from '../../domain/voice/proposeItems.js';
+import { hashCorrections } from '../../domain/voice/summaryState.js';
 
 const LANGUAGE_NAMES = { en: 'English', es: 'Spanish' };
 const MAX_PROPOSAL_COUNT = 60;
@@ -23,7 +24,7 @@ lists the key points for the minutes, the agreements that were reached, and the 
 with the index of its segment. An action item is a short phrase that starts with the name of the \
 person who acts, if one was named, and keeps any due date as it was said.`;
 
-async function summarizeWithModel({ modelClient }, { uid, segments, lang }) {
+export async function summarizeWithModel({ modelClient }, { uid, segments, lang }) {
   const { summary, items } = await modelClient.chat({
     uid,
     schema: replySchema,
@@ -42,7 +43,7 @@ async function summarizeWithModel({ modelClient }, { uid, segments, lang }) {
   return { summary, summarySource: 'model', proposals };
 }
 
-function summarizeWithRules({ segments, lang }) {
+export function summarizeWithRules({ segments, lang }) {
   const keySentences = selectKeySentences(segments.map(({ text }) => text).join('\n'));
   return {
     summary: keySentences.join('\n'),
@@ -51,7 +52,8 @@ function summarizeWithRules({ segments, lang }) {
   };
 }
 
-async function buildSummary(context, transcript) {
+/** Resolves to `{ summary, summarySource, proposals }` for `transcript`, which is `{ uid, segments, lang }`. */
+export async function summarizeTranscript(context, transcript) {
   if (context.modelClient.hasChat && transcript.segments.length > 0) {
     try {
       return await summarizeWithModel(context, transcript);
@@ -62,16 +64,18 @@ async function buildSummary(context, transcript) {
   return summarizeWithRules(transcript);
 }
 
-/**
- * Resolves to `{ summary, summarySource, proposals }` for `{ uid, voiceNoteId, segments, lang }`.
- * A proposal's ID becomes the ID of what is made from it, so accepting it twice makes one item.
- */
-export async function summarizeTranscript(context, transcript) {
-  const { proposals, ...summaryFields } = await buildSummary(context, transcript);
-  const proposalsById = new Map();
-  for (const proposal of proposals) {
-    const id = deriveId('proposal', transcript.voiceNoteId, proposal.kind, proposal.text);
-    if (!proposalsById.has(id)) proposalsById.set(id, { ...proposal, id });
-  }
-  return { ...summaryFields, proposals: [...proposalsById.values()].slice(0, MAX_PROPOSAL_COUNT) };
+/** Returns the changes that give `voiceNote` a summary made from its current text. */
+export function buildSummaryFields(voiceNote, { proposals, ...summaryFields }) {
+  const drafts = proposals
+    .filter(
+      (proposal, index) =>
+        index ===
+        proposals.findIndex(({ kind, text }) => kind === proposal.kind && text === proposal.text),
+    )
+    .slice(0, MAX_PROPOSAL_COUNT);
+  return {
+    ...summaryFields,
+    ...assignProposalIds(voiceNote, drafts),
+    summaryCorrectionsHash: hashCorrections(voiceNote),
+  };
 }

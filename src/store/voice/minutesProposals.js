@@ -21,8 +21,12 @@ export const selectMeetingRecordings = (state, meetingId) =>
   selectList(state, 'voiceNotes', 'byMeeting', meetingId);
 
 function isAccepted(meeting, proposal) {
-  if (proposal.kind === 'key_point') return meeting.minutesMd.includes(toMinutesLine(proposal));
-  return proposal.id in meeting.agreements || proposal.id in meeting.actionItems;
+  const { id, kind, voiceNote } = proposal;
+  if (kind !== 'key_point') return id in meeting.agreements || id in meeting.actionItems;
+  // A line of the minutes has no ID, and may have the wording from before a correction.
+  return [proposal, ...(voiceNote.formerProposals ?? [])].some(
+    (version) => version.id === id && meeting.minutesMd.includes(toMinutesLine(version)),
+  );
 }
 
 /** Returns the proposals of `recordings` that are not in `meeting` yet, each with its `voiceNote`. */

@@ -1,6 +1,8 @@
+import { MINUTE_MS } from '../../../functions/domain/durations';
 import { INBOX_PROJECT_ID } from '../../../functions/domain/tasks/collections';
 import { buildScheduleFields } from '../../../functions/domain/tasks/dueDates';
 import { getLastPosition } from '../../../functions/domain/tasks/positions';
+import { hashCorrections } from '../../../functions/domain/voice/summaryState';
 import { describeError } from '../../utils/describeError';
 import { callFunction } from '../callFunction';
 import { applyUndoableEdits, buildCreateEdit } from '../documents/edits';
@@ -11,9 +13,18 @@ import { parseSpokenAction } from './parseSpokenAction';
 import { retryUpload } from './recordingThunks';
 import { selectUploads } from './voiceSlice';
 
+const SUMMARY_CALL_OPTIONS = { timeout: 3 * MINUTE_MS };
+
 export const transcribeAgain = (voiceNoteId, lang) => (dispatch) =>
   dispatch(callFunction('transcribeAgain', { voiceNoteId, lang })).catch((error) =>
     dispatch(showToast({ messageKey: `errors.${describeError(error).reason}` })),
+  );
+
+export const summarizeAgain = (voiceNote) =>
+  callFunction(
+    'summarizeAgain',
+    { voiceNoteId: voiceNote.id, correctionsHash: hashCorrections(voiceNote) },
+    SUMMARY_CALL_OPTIONS,
   );
 
 /** Repeats the step that failed: the upload or the transcription. */

@@ -183,6 +183,17 @@ const TRIGGER_SCENARIOS = {
   processVoiceNote: [
     TRANSCRIPTION,
     {
+      name: 'two corrections to a transcript',
+      async arrange({ context, members: [member], recordEvents }) {
+        await addRecording(context, member, { summarySource: 'key_sentences' });
+        for (const text of ['The door leaks.', 'The boiler leaks.'])
+          await recordEvents(() =>
+            getReference(context, member, 'voiceNotes').update({ corrections: { 0: text } }),
+          );
+      },
+      present: [/"summary":"The boiler leaks."/],
+    },
+    {
       name: 'a recording deleted before its transcription',
       async arrange(options) {
         const { context, members, recordEvents } = options;

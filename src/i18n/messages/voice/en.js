@@ -3,6 +3,8 @@ export const englishVoiceMessages = {
   errors: {
     voice_note_missing: 'This voice note was deleted.',
     audio_missing: 'The audio isn’t here yet. It uploads from the phone that recorded it.',
+    corrections_syncing: 'Your corrections are still syncing. Try again in a moment.',
+    summary_failed: 'The summary service didn’t answer. Try again later.',
   },
   voice: {
     title: 'Voice notes',
@@ -65,7 +67,8 @@ export const englishVoiceMessages = {
     },
     minutesLeft: { one: '1 min left', other: '%{count} min left' },
     savedOnPhone: 'Saved on this phone. Uploads when you’re online.',
-    interruptedMessage: 'A call or another app took the microphone. Resume when it’s free.',
+    interruptedMessage:
+      'A call or another app has the microphone. If recording doesn’t resume afterwards, tap the microphone.',
     minimize: 'Close the recorder screen',
     returnToRecorder: 'Return to the recording',
     stop: 'Stop and save',
@@ -88,7 +91,11 @@ export const englishVoiceMessages = {
       },
       ended: {
         title: 'Recording stopped and saved',
-        body: 'Open Pauta to continue in a new note.',
+        body: 'Tap to continue in a new note.',
+      },
+      interrupted: {
+        title: 'Recording paused',
+        body: 'A call or another app has the microphone. If it doesn’t resume afterwards, tap here.',
       },
     },
     endedAtLimit: 'It reached the limit of 60 minutes.',
@@ -106,6 +113,8 @@ export const englishVoiceMessages = {
     playbackFailed: 'Couldn’t play the audio. Check your connection and try again.',
     playbackWhileRecording: 'Stop the recording to play audio',
     summaryTitles: { model: 'Summary', key_sentences: 'Summary: key sentences' },
+    summaryOutdated: 'This summary is from before your corrections.',
+    summarizeAgain: 'Update summary',
     addTask: 'Add task',
     viewTask: 'View task',
     taskAdded: 'Task added to Inbox',

@@ -3,6 +3,8 @@ export const spanishVoiceMessages = {
   errors: {
     voice_note_missing: 'Esta nota de voz se ha eliminado.',
     audio_missing: 'El audio aún no ha llegado. Se sube desde el móvil que lo grabó.',
+    corrections_syncing: 'Tus correcciones aún se están sincronizando. Inténtalo en un momento.',
+    summary_failed: 'El servicio de resúmenes no ha respondido. Inténtalo más tarde.',
   },
   voice: {
     title: 'Notas de voz',
@@ -68,7 +70,7 @@ export const spanishVoiceMessages = {
     minutesLeft: { one: 'Queda 1 min', other: 'Quedan %{count} min' },
     savedOnPhone: 'Se guarda en este móvil y se sube con conexión.',
     interruptedMessage:
-      'Una llamada u otra app está usando el micrófono. Reanuda cuando quede libre.',
+      'Una llamada u otra app está usando el micrófono. Si después la grabación no se reanuda, toca el micrófono.',
     minimize: 'Cerrar la pantalla de grabación',
     returnToRecorder: 'Volver a la grabación',
     stop: 'Detener y guardar',
@@ -91,7 +93,11 @@ export const spanishVoiceMessages = {
       },
       ended: {
         title: 'Grabación detenida y guardada',
-        body: 'Abre Pauta para seguir en una nota nueva.',
+        body: 'Toca para seguir en una nota nueva.',
+      },
+      interrupted: {
+        title: 'Grabación en pausa',
+        body: 'Una llamada u otra app está usando el micrófono. Si después no se reanuda, toca aquí.',
       },
     },
     endedAtLimit: 'Ha llegado al límite de 60 minutos.',
@@ -110,6 +116,8 @@ export const spanishVoiceMessages = {
       'No se ha podido reproducir el audio. Comprueba la conexión y vuelve a intentarlo.',
     playbackWhileRecording: 'Detén la grabación para escuchar un audio',
     summaryTitles: { model: 'Resumen', key_sentences: 'Resumen: frases clave' },
+    summaryOutdated: 'Este resumen es anterior a tus correcciones.',
+    summarizeAgain: 'Actualizar el resumen',
     addTask: 'Añadir tarea',
     viewTask: 'Ver tarea',
     taskAdded: 'Tarea añadida a la Bandeja de entrada',

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
+import { isSummaryOutdated } from '../../../../functions/domain/voice/summaryState';
 import { Icon } from '../../../components/Icon';
 import { LinkButton } from '../../../components/LinkButton';
 import { Text } from '../../../components/Text';
@@ -11,6 +12,7 @@ import { RADIUS, SPACE } from '../../../constants/layout';
 import { useTranslation } from '../../../hooks/useTranslation';
 import { selectDocument } from '../../../store/documents/selectors';
 import { addProposedTask } from '../../../store/voice/voiceNoteThunks';
+import { OutdatedSummaryNotice } from './OutdatedSummaryNotice';
 
 function ProposedTask({ voiceNote, proposal }) {
   const { t } = useTranslation();
@@ -64,6 +66,9 @@ export const SummaryCard = memo(function SummaryCard({ voiceNote }) {
         .map((proposal) => (
           <ProposedTask key={proposal.id} voiceNote={voiceNote} proposal={proposal} />
         ))}
+      {summarySource === 'model' && isSummaryOutdated(voiceNote) ? (
+        <OutdatedSummaryNotice voiceNote={voiceNote} />
+      ) : null}
     </View>
   );
 });
