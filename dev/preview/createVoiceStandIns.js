@@ -88,7 +88,12 @@ export function createVoiceStandIns() {
       open: () => openCapture(fileStore),
     }),
     audioFiles: createAudioFiles(fileStore),
-    recorderNotices: { async schedule() {}, async cancel() {} },
+    recorderNotices: {
+      async prepare() {},
+      async schedule() {},
+      async cancel() {},
+      subscribe: () => () => {},
+    },
     openAppSettings: () => window.alert('Allow the microphone in this site’s settings.'),
   };
 }

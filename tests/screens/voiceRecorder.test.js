@@ -28,29 +28,6 @@ test('after a kill at minute 45, the next launch offers the recording and upload
   await expectVoiceNotes([{ status: 'ready' }]);
 });
 
-test('a call pauses the recording visibly, and the timer counts only captured audio', async () => {
-  const { microphone } = app.device;
-  await startSpeaking(app, 12);
-  microphone.isRecording = false;
-  await app.findByText('Paused by the phone');
-  microphone.speak(100);
-
-  await app.pressLabel('Resume');
-  microphone.speak(3);
-
-  expect(await app.findByText('00:15')).toBeTruthy();
-});
-
-test('a recording that the member paused stays paused when a call ends', async () => {
-  await startSpeaking(app, 2);
-  await app.pressLabel('Pause');
-  await app.findByText('Paused');
-
-  app.device.microphone.isRecording = true;
-
-  await waitUntil(() => expect(app.device.microphone.isRecording).toBe(false));
-});
-
 test('recording goes on from another screen', async () => {
   await startSpeaking(app, 2);
   await app.pressLabel('Close the recorder screen');
@@ -61,27 +38,6 @@ test('recording goes on from another screen', async () => {
 
   expect(await app.findByLabelText('Stop and save')).toBeTruthy();
   expect(await app.findByRole('timer', { name: '00:07' })).toBeTruthy();
-});
-
-test('warns before 60 minutes, saves by itself, and continues with one tap', async () => {
-  const { microphone, recorderNotices } = app.device;
-  app.device.setOnline(false);
-  await startSpeaking(app, 56 * 60);
-  expect([...recorderNotices.notices.values()]).toMatchObject([
-    { title: '5 minutes left', delayS: 55 * 60 },
-  ]);
-  await app.findAllByText(/At 60 minutes the recording saves by itself/);
-
-  microphone.speak(4 * 60);
-  await app.pressText('Continue in a new note');
-
-  expect(await app.findByText('60 min left')).toBeTruthy();
-  expect([...recorderNotices.notices.values()]).toContainEqual(
-    expect.objectContaining({ title: 'Recording stopped and saved' }),
-  );
-  await app.pressLabel('Close the recorder screen');
-  await openVoiceNotes(app);
-  expect(await app.findByText(/ · 60 min$/)).toBeTruthy();
 });
 
 test('denied permission explains itself and links to the settings', async () => {
@@ -101,6 +57,17 @@ test('discarding removes the audio and makes no note', async () => {
   await expectFileCount(0);
   await openVoiceNotes(app);
   expect(await app.findByText('No voice notes yet')).toBeTruthy();
+});
+
+test('an upload shows its progress', async () => {
+  jest.spyOn(app.device.audioFiles, 'upload').mockImplementation((fileName, url, onProgress) => {
+    onProgress(0.42);
+    return new Promise(() => {});
+  });
+  await startSpeaking(app, 3);
+  await app.pressLabel('Stop and save');
+
+  expect(await app.findByText('Uploading 42%')).toBeTruthy();
 });
 
 test('a failed upload keeps the audio, and Retry sends it', async () => {

@@ -32,21 +32,25 @@ const MEETING_LINES = [
   ],
 ];
 
+function buildMeetingNote({ context, account, localize }, voiceNoteId) {
+  const texts = MEETING_LINES.map((line) => localize(...line));
+  return buildReadyVoiceNote(context, {
+    uid: account.uid,
+    voiceNoteId,
+    lang: account.locale,
+    texts,
+  });
+}
+
 async function addMeetingRecording(app, title) {
-  const { context, account, localize } = app;
+  const { context, account } = app;
   const { docs } = await context.db
     .collection('meetings')
     .where('organizerId', '==', account.uid)
     .get();
   const meetingId = docs.find((snapshot) => snapshot.get('title') === title).id;
   const voiceNoteId = randomUUID();
-  const texts = MEETING_LINES.map((line) => localize(...line));
-  const fields = await buildReadyVoiceNote(context, {
-    uid: account.uid,
-    voiceNoteId,
-    lang: account.locale,
-    texts,
-  });
+  const fields = await buildMeetingNote(app, voiceNoteId);
   await addVoiceNote(app, { ...fields, title, meetingId }, voiceNoteId);
 }
 
@@ -104,6 +108,43 @@ export const SCENES = {
       await pressLabel(t('voice.record'));
       await findText(t('voice.deniedTitle')).waitFor();
       await capture('denied');
+    },
+  },
+  voiceInterruption: {
+    workspace: 'empty',
+    async run({ t, page, capture, findText, pressLabel }) {
+      await page.evaluate(() => {
+        const { start } = MediaRecorder.prototype;
+        MediaRecorder.prototype.start = function startUntilCall(...parameters) {
+          start.apply(this, parameters);
+          setTimeout(() => this.pause(), 4000);
+        };
+      });
+      await pressLabel(t('voice.record'));
+      await findText(t('voice.interruptedMessage')).waitFor();
+      await capture('paused');
+    },
+  },
+  voiceCorrection: {
+    workspace: 'empty',
+    async run(app) {
+      const { localize, capture, pressText } = app;
+      const title = localize('Office move', 'Mudanza');
+      const voiceNoteId = randomUUID();
+      const correction = localize('There is room for forty desks.', 'Caben cuarenta mesas.');
+      await addVoiceNote(
+        app,
+        {
+          ...(await buildMeetingNote(app, voiceNoteId)),
+          title,
+          summarySource: 'model',
+          corrections: { 0: correction },
+        },
+        voiceNoteId,
+      );
+      await openVoiceNotes(app);
+      await pressText(title);
+      await capture('outdated');
     },
   },
   voiceNotes: {

@@ -6,6 +6,7 @@ import { selectRecordings } from '../../store/voice/voiceSlice';
 import { EndedRecordingDialog } from './recorder/EndedRecordingDialog';
 import { RecordingPill } from './recorder/RecordingPill';
 import { RecoverySheet } from './recorder/RecoverySheet';
+import { useRecorderNotices } from './useRecorderNotices';
 import { useUploadQueue } from './useUploadQueue';
 
 /** Owns the recorder and the upload queue above the navigator, so both go on from any screen. */
@@ -16,6 +17,7 @@ export function VoiceHost() {
   // Signing out empties the store before this unmounts.
   const recordingsRef = useRef(recordings);
   useUploadQueue();
+  useRecorderNotices();
 
   useEffect(() => {
     recordingsRef.current = recordings;

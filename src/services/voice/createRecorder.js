@@ -8,6 +8,7 @@ const toLevel = (decibels = SILENCE_DECIBELS) =>
  * Runs one recording at a time on `driver`, which has `requestPermission()` and `open(options)`.
  * `open` resolves to `{ fileName, record(), pause(), readStatus(), close() }`, and calls
  * `options.onEnd(durationS)` if the platform ends the recording, with 0 for an unknown duration.
+ * It calls `options.onChange()` if it pauses or resumes by itself while timers may not run.
  */
 export function createRecorder(driver) {
   const listeners = new Set();
@@ -84,6 +85,7 @@ export function createRecorder(driver) {
           maxDurationS,
           continuesInBackground,
           onEnd: endSession,
+          onChange: pollStatus,
         });
         const timer = setInterval(handleTimer, POLL_INTERVAL_MS);
         session = { capture, timer, maxDurationS, onEnd, durationS: 0, isPausedByMember: false };

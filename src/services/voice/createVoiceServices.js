@@ -1,8 +1,8 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
-import { cancelScheduledNotificationAsync, scheduleNotificationAsync } from 'expo-notifications';
 import { Linking } from 'react-native';
 import { createRecorder } from './createRecorder';
+import { createRecorderNotices } from './createRecorderNotices';
 import { microphoneDriver } from './microphoneDriver';
 
 /** On iOS, `pause` otherwise deactivates the audio session, which halts a recording in progress. */
@@ -56,22 +56,12 @@ async function openPlayer(uri, onStatus) {
   };
 }
 
-const recorderNotices = {
-  schedule: ({ id, title, body, delayS }) =>
-    scheduleNotificationAsync({
-      identifier: id,
-      content: { title, body },
-      trigger: delayS > 0 ? { type: 'timeInterval', seconds: delayS } : null,
-    }),
-  cancel: cancelScheduledNotificationAsync,
-};
-
 export function createVoiceServices() {
   return {
     recorder: createRecorder(microphoneDriver),
     audioFiles,
     openPlayer,
-    recorderNotices,
+    recorderNotices: createRecorderNotices(),
     openAppSettings: () => Linking.openSettings(),
   };
 }

@@ -10,6 +10,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { SECOND_MS } from '../../../functions/domain/durations';
 import { RECORDING_BIT_RATE } from '../../../functions/domain/voice/collections';
+import { createInputMonitor } from './createInputMonitor';
 
 const KEEP_AWAKE_TAG = 'recorder';
 const IS_ANDROID = Platform.OS === 'android';
@@ -34,11 +35,14 @@ const setAudioMode = (mode) =>
 const requestBackgroundRecording = async () =>
   !IS_ANDROID || Platform.Version < 33 || (await requestNotificationPermissionsAsync()).granted;
 
+/** Earlier versions allow one capture at a time. iOS pauses a recorder for a call by itself. */
+const canMonitorInput = () => IS_ANDROID && Platform.Version >= 29;
+
 /** The microphone of the phone, as the `driver` of `createRecorder`. */
 export const microphoneDriver = {
   requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
 
-  async open({ maxDurationS, continuesInBackground, onEnd }) {
+  async open({ maxDurationS, continuesInBackground, onEnd, onChange }) {
     const allowsBackgroundRecording = continuesInBackground && (await requestBackgroundRecording());
     await setAudioMode({ allowsRecording: true, allowsBackgroundRecording });
     const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
@@ -58,6 +62,43 @@ export const microphoneDriver = {
       if (isFinished) onEnd(originMs === null ? 0 : (Date.now() - originMs) / SECOND_MS);
     });
 
+    let isPausedBySilence = false;
+
+    function record() {
+      isPausedBySilence = false;
+      // After a call, iOS can still count a halted recorder as recording, and would ignore `record`.
+      if (recorder.getStatus().isRecording) recorder.pause();
+      if (hasNativeLimit) originMs = Date.now() - recorder.currentTime * SECOND_MS;
+      recorder.record(
+        hasNativeLimit ? { forDuration: maxDurationS - recorder.currentTime } : undefined,
+      );
+      monitor?.start();
+    }
+
+    function pause() {
+      isPausedBySilence = false;
+      originMs = null;
+      recorder.pause();
+    }
+
+    const monitor =
+      continuesInBackground && canMonitorInput()
+        ? createInputMonitor({
+            sampleRate: RECORDING_OPTIONS.sampleRate,
+            readRecorderDecibels: () => recorder.getStatus().metering,
+            onSilenced() {
+              pause();
+              isPausedBySilence = true;
+              onChange();
+            },
+            onSignal() {
+              if (!isPausedBySilence) return;
+              record();
+              onChange();
+            },
+          })
+        : null;
+
     return {
       // The path of the document directory changes when the app is updated.
       fileName: recorder.uri.split('/').slice(-2).join('/'),
@@ -65,26 +106,21 @@ export const microphoneDriver = {
         isRecording: recorder.isRecording,
         // iOS reports NaN for a recorder that is not running.
         durationS: recorder.currentTime || 0,
-        decibels: recorder.getStatus().metering,
+        decibels: monitor?.getDecibels() ?? recorder.getStatus().metering,
       }),
-      record() {
-        // After a call, iOS can still count a halted recorder as recording, and would ignore `record`.
-        if (recorder.getStatus().isRecording) recorder.pause();
-        if (hasNativeLimit) originMs = Date.now() - recorder.currentTime * SECOND_MS;
-        recorder.record(
-          hasNativeLimit ? { forDuration: maxDurationS - recorder.currentTime } : undefined,
-        );
-      },
-      pause() {
-        originMs = null;
-        recorder.pause();
-      },
+      record,
+      pause,
       async close() {
         subscription.remove();
-        if (recorder.getStatus().canRecord) await recorder.stop();
-        recorder.release();
-        if (!allowsBackgroundRecording) await deactivateKeepAwake(KEEP_AWAKE_TAG);
-        await setAudioMode({ allowsRecording: false, allowsBackgroundRecording: false });
+        try {
+          await monitor?.close();
+          if (recorder.getStatus().canRecord) await recorder.stop();
+        } finally {
+          // Android rejects `stop` once the activity is destroyed. This also ends the capture.
+          recorder.release();
+          await setAudioMode({ allowsRecording: false, allowsBackgroundRecording: false });
+          if (!allowsBackgroundRecording) await deactivateKeepAwake(KEEP_AWAKE_TAG);
+        }
       },
     };
   },

@@ -1,4 +1,5 @@
 import { toLocalDateTime } from '../../../functions/domain/dates';
+import { MINUTE_MS } from '../../../functions/domain/durations';
 import { MAX_DURATION_S } from '../../../functions/domain/voice/collections';
 import { i18n } from '../../i18n';
 import { createDateFormat } from '../../i18n/createDateFormat';
@@ -6,6 +7,13 @@ import { selectDocument } from '../documents/selectors';
 import { selectLocale, selectTimeZone } from '../session/selectors';
 import { selectSessionStatus, selectSignOutReason } from '../session/sessionSlice';
 import { showToast } from '../toasts/toastsSlice';
+import {
+  cancelNotice,
+  cancelProgressNotices,
+  getNoticeId,
+  prepareNotices,
+  scheduleNotice,
+} from './noticeThunks';
 import { createVoiceNote, removeRecording, storeRecording } from './recordingThunks';
 import { selectIsCapturing } from './selectors';
 import {
@@ -18,7 +26,8 @@ import {
 
 export const WARNING_TIME_S = MAX_DURATION_S - 5 * 60;
 
-const WARNING_NOTICE_ID = 'recorder-limit-warning';
+/** A later press on the notice of an ended recording asks before it opens the microphone. */
+const MAX_CONTINUATION_DELAY_MS = 10 * MINUTE_MS;
 
 function buildNoteFields(state, { meetingId, now }) {
   const locale = selectLocale(state);
@@ -29,20 +38,6 @@ function buildNoteFields(state, { meetingId, now }) {
   const title = meeting?.title ?? i18n.t('voice.defaultTitle', { locale, date: dateText, time });
   return { title, lang: locale, meetingId };
 }
-
-/** Notifications need a permission that recording does not, so a failure is ignored. */
-const scheduleNotice =
-  (id, messageKey, delayS) =>
-  (dispatch, getState, { recorderNotices }) => {
-    const { title, body } = i18n.t(messageKey, { locale: selectLocale(getState()) });
-    recorderNotices.schedule({ id, title, body, delayS }).catch(() => {});
-  };
-
-const cancelWarning =
-  () =>
-  (dispatch, getState, { recorderNotices }) => {
-    recorderNotices.cancel(WARNING_NOTICE_ID).catch(() => {});
-  };
 
 /** Mirrors the recorder's `status` in the store, and keeps the warning due five minutes before the limit. */
 export const receiveRecorderStatus =
@@ -65,12 +60,10 @@ export const receiveRecorderStatus =
     if (phase === previousPhase) return;
 
     const delayS = WARNING_TIME_S - wholeDurationS;
-    const needsWarning = isRecording && delayS > 0;
-    dispatch(
-      needsWarning
-        ? scheduleNotice(WARNING_NOTICE_ID, 'voice.notices.warning', delayS)
-        : cancelWarning(),
-    );
+    if (!isRecording) dispatch(cancelNotice('warning'));
+    else if (delayS > 0) dispatch(scheduleNotice('warning', { delayS }));
+    if (phase === 'interrupted') dispatch(scheduleNotice('interrupted'));
+    else if (previousPhase === 'interrupted') dispatch(cancelNotice('interrupted'));
   };
 
 const selectActiveRecording = (state) => selectRecordings(state)[selectRecorder(state).voiceNoteId];
@@ -78,29 +71,39 @@ const selectActiveRecording = (state) => selectRecordings(state)[selectRecorder(
 /** Saves a recording that reached the limit, or that the system ended. */
 const handleRecorderEnd =
   ({ durationS }) =>
-  (dispatch, getState) => {
+  (dispatch, getState, { clock }) => {
     const recording = selectActiveRecording(getState());
     if (!recording) return;
-    const isAtLimit = durationS === MAX_DURATION_S;
+    const endedRecording = {
+      meetingId: recording.fields.meetingId,
+      isAtLimit: durationS === MAX_DURATION_S,
+      endedAtMs: clock.now(),
+    };
     dispatch(createVoiceNote(recording, durationS));
     dispatch(recorderReset());
-    dispatch(endedRecordingChanged({ meetingId: recording.fields.meetingId, isAtLimit }));
-    dispatch(cancelWarning());
-    dispatch(scheduleNotice('recorder-ended', 'voice.notices.ended', 0));
+    dispatch(endedRecordingChanged(endedRecording));
+    dispatch(cancelProgressNotices());
+    dispatch(scheduleNotice('ended', { data: endedRecording }));
   };
+
+export const dismissEndedRecording = () => (dispatch) => {
+  dispatch(endedRecordingChanged(null));
+  dispatch(cancelNotice('ended'));
+};
 
 /** Does nothing while a recording is in progress. */
 export const startRecording =
   ({ meetingId = null } = {}) =>
   async (dispatch, getState, { recorder, audioFiles, clock, createId, haptics }) => {
     if (!['idle', 'denied', 'failed'].includes(selectRecorder(getState()).phase)) return;
-    dispatch(endedRecordingChanged(null));
+    dispatch(dismissEndedRecording());
     dispatch(recorderReset({ phase: 'starting', meetingId }));
     try {
       if (!(await recorder.requestPermission())) {
         dispatch(recorderChanged({ phase: 'denied' }));
         return;
       }
+      await dispatch(prepareNotices());
       haptics.playImpact();
       const fileName = await recorder.start({
         maxDurationS: MAX_DURATION_S,
@@ -123,6 +126,23 @@ export const startRecording =
     }
   };
 
+/** Acts on a press on one of the recorder's notifications. Returns whether to show the recorder. */
+export const handleNoticePress =
+  ({ id, data }) =>
+  (dispatch, getState, { clock, recorder }) => {
+    if (selectIsCapturing(getState())) {
+      const isInterrupted = selectRecorder(getState()).phase === 'interrupted';
+      if (isInterrupted && id === getNoticeId('interrupted')) recorder.resume();
+      return true;
+    }
+    if (id !== getNoticeId('ended')) return false;
+    const isRecent = clock.now() - data.endedAtMs <= MAX_CONTINUATION_DELAY_MS;
+    dispatch(
+      isRecent ? startRecording({ meetingId: data.meetingId }) : endedRecordingChanged(data),
+    );
+    return isRecent;
+  };
+
 /** Stops the recorder and calls `handleRecording(recording, durationS)`. Resolves to the note's ID. */
 const finishRecording =
   (handleRecording) =>
@@ -130,7 +150,7 @@ const finishRecording =
     if (!selectIsCapturing(getState())) return null;
     const recording = selectActiveRecording(getState());
     dispatch(recorderChanged({ phase: 'saving' }));
-    dispatch(cancelWarning());
+    dispatch(cancelProgressNotices());
     const result = await recorder.stop();
     // The recorder was already ending by itself, and `handleRecorderEnd` saves the note.
     if (!result) return null;
@@ -154,7 +174,7 @@ export const closeRecorder =
     const removesFiles =
       selectSessionStatus(state) === 'signedOut' &&
       [null, 'deleted'].includes(selectSignOutReason(state));
-    dispatch(cancelWarning());
+    dispatch(cancelProgressNotices());
     dispatch(recorderReset());
     await recorder.stop();
     if (removesFiles)

@@ -9,7 +9,7 @@ const IDLE_RECORDER = { phase: 'idle', voiceNoteId: null, meetingId: null, durat
  *   `{ id, fileName, fields, wasNoteStored }`, and is also in the member's storage.
  * - `uploads`: `{ state, progress, failureCount }` by ID, where `state` is `sending`, `delayed`,
  *   `due` or `failed`
- * - `endedRecording`: `{ meetingId, isAtLimit }` of a recording that saved by itself
+ * - `endedRecording`: `{ meetingId, isAtLimit, endedAtMs }` of a recording that saved by itself
  */
 export const voiceSlice = createSlice({
   name: 'voice',

@@ -5,7 +5,7 @@ import { createRecorder } from '../../../src/services/voice/createRecorder';
 /** Longer recordings keep their duration, with this much audio in the file. */
 const MAX_SYNTHESIZED_DURATION_S = 60;
 
-/** A test sets `hasPermission`, calls `speak(durationS)`, and sets `isRecording` as a call would. */
+/** A test sets `hasPermission` and calls `speak(durationS)`. */
 function createMicrophone(files) {
   let fileName;
   let capturedS;
@@ -73,22 +73,45 @@ function createSpeaker() {
   return speaker;
 }
 
+/** A test calls `press(title)`. Without a subscriber, that is the press that launches the app. */
+function createRecorderNotices() {
+  const notices = new Map();
+  let onPress = null;
+  let launchPress = null;
+  const listNotices = () => [...notices.values()];
+  return {
+    listNotices,
+    async prepare() {},
+    schedule: async (notice) => notices.set(notice.id, notice),
+    cancel: async (id) => notices.delete(id),
+    subscribe(listener) {
+      onPress = listener;
+      if (launchPress) listener(launchPress);
+      launchPress = null;
+      return () => {
+        onPress = null;
+      };
+    },
+    press(title) {
+      const { id, data } = listNotices().find((notice) => notice.title === title);
+      notices.delete(id);
+      if (onPress) onPress({ id, data });
+      else launchPress = { id, data };
+    },
+  };
+}
+
 export function createVoiceFakes() {
   const files = new Map();
   const microphone = createMicrophone(files);
   const speaker = createSpeaker();
-  const notices = new Map();
   return {
     microphone,
     speaker,
     recorder: createRecorder(microphone),
     audioFiles: createAudioFiles(files),
     openPlayer: speaker.openPlayer,
-    recorderNotices: {
-      notices,
-      schedule: async (notice) => notices.set(notice.id, notice),
-      cancel: async (id) => notices.delete(id),
-    },
+    recorderNotices: createRecorderNotices(),
     openAppSettings: jest.fn(),
   };
 }

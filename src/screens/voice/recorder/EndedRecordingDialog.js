@@ -1,7 +1,8 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { useTranslation } from '../../../hooks/useTranslation';
-import { endedRecordingChanged, selectEndedRecording } from '../../../store/voice/voiceSlice';
+import { dismissEndedRecording } from '../../../store/voice/recorderThunks';
+import { selectEndedRecording } from '../../../store/voice/voiceSlice';
 import { useStartRecording } from '../useStartRecording';
 
 export function EndedRecordingDialog() {
@@ -19,7 +20,7 @@ export function EndedRecordingDialog() {
       cancelLabel={t('common.done')}
       isDestructive={false}
       onConfirm={() => startRecording({ meetingId: endedRecording.meetingId })}
-      onClose={() => dispatch(endedRecordingChanged(null))}
+      onClose={() => dispatch(dismissEndedRecording())}
     />
   );
 }
