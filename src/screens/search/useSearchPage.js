@@ -8,8 +8,8 @@ const SLICE_MS = 50;
 
 /**
  * Returns the latest page of `selectSearchPage` with its `query`, or null before the first one.
- * The search runs in a task of its own, so a keystroke that is already waiting cancels it. It
- * follows changes to the documents, except while another screen is on top.
+ * The search runs after the next frame, which shows the keystroke, and a keystroke that is already
+ * waiting cancels it. It follows changes to the documents, except while another screen is on top.
  */
 export function useSearchPage({ query, collection, limit }) {
   const dispatch = useDispatch();
@@ -21,7 +21,14 @@ export function useSearchPage({ query, collection, limit }) {
     if (!documents) return;
     const onReady = (state) =>
       setPage({ query, ...selectSearchPage(state, { query, collection, limit }) });
-    return dispatch(prepareSearch({ sliceMs: SLICE_MS, onReady }));
+    let cancelSearch;
+    const frameId = requestAnimationFrame(() => {
+      cancelSearch = dispatch(prepareSearch({ sliceMs: SLICE_MS, onReady }));
+    });
+    return () => {
+      cancelAnimationFrame(frameId);
+      cancelSearch?.();
+    };
   }, [dispatch, documents, query, collection, limit]);
 
   return page;
