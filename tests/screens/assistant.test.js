@@ -50,6 +50,24 @@ test('a suggestion is asked, and clearing the thread brings the suggestions back
   expect(await app.findByText('Summarize my day')).toBeTruthy();
 });
 
+test('a listed project opens its board', async () => {
+  const member = await server.createMember();
+  const projectId = await server.addDocument(member, 'projects', { name: 'Office move' });
+  await server.addDocument(member, 'tasks', {
+    title: 'Call movers',
+    projectId,
+    status: 'todo',
+    position: 1,
+  });
+  const app = await openAssistant(member);
+  await sendMessage(app, 'What projects do I have?');
+  await app.findByText('Your projects');
+
+  await app.pressText('Office move');
+
+  expect(await app.findByText('Call movers')).toBeTruthy();
+});
+
 test('offline, the input and the microphone are disabled', async () => {
   const app = await openAssistant(await server.createMember());
   app.device.setOnline(false);

@@ -81,6 +81,9 @@ export const SCENES = {
       await pressText(t('common.dismiss'));
       await sendMessage(app, 'Summarize my day', 'Resume mi día');
       await capture('day');
+      await sendMessage(app, 'What do I have to sign?', '¿Qué tengo que firmar?');
+      await sendMessage(app, 'When am I free tomorrow?', '¿Cuándo estoy libre mañana?');
+      await capture('list-and-free-time');
       await sendMessage(app, 'Summarize my last meeting', 'Resume mi última reunión');
       await sendMessage(app, 'What is the wifi password?', '¿Cuál es la clave del wifi?');
       await pressLabel(t('assistant.dictation.start'));

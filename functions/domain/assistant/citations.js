@@ -1,4 +1,5 @@
 import { findEventOccurrence } from '../calendar/occurrences.js';
+import { getItemTitle } from '../search/searchableKinds.js';
 
 const SIGNED_SECTIONS = ['minutes', 'agreements', 'actionItems'];
 
@@ -17,7 +18,7 @@ export function buildCitation({ collection, document, section, startS = null }, 
   return {
     collection,
     id: document.id,
-    title: document.title,
+    title: getItemTitle(document),
     date: getItemDate(collection, document, localTime),
     startS,
     isSigned: isSignedSection(document, section),

@@ -26,7 +26,7 @@ const createPattern = (source) => new RegExp(`^[\\s¿¡]*${COURTESY}${source}`, 
 
 const TASK_PATTERNS = [
   `${CREATE_VERB} ${ARTICLE}?(?:la )?${NEW}(?:task|to-?do|reminder|tarea|recordatorio)${WORD_END}(.*)`,
-  `(?:remind me|recu[eé]rdame|recordarme) (?!${QUESTION_WORD}${WORD_END})(.*)`,
+  `(?:remind me|don['’]?t (?:let me )?forget|recu[eé]rdame|recordarme|av[ií]same) (?!${QUESTION_WORD}${WORD_END})(.*)`,
   `(?:add|put|a[nñ]ade|a[nñ]adir|agrega) (.+?) (?:to|on|a) (?:my|the|mis?|las?) (?:tasks?|to-?do|list|tareas|lista)(?: list| de tareas)?${WORD_END}(.*)`,
   `${ADD_VERB} (.+ (?:to|in|al|en el) (?:.+ )?(?:project|proyecto)${WORD_END}.*)`,
   '(?:task|to-?do|tarea): (.*)',
@@ -45,9 +45,9 @@ const MEETING_PATTERNS = [
   '(?:schedule|book|programa|convoca) (?:the|la|el) (.*)',
 ].map(createPattern);
 
-/** "Meeting with Jon" is a command only when it has a time and asks nothing. */
+/** "Meeting with Jon" is a command only when it has a time, is not past and asks nothing. */
 const VERBLESS_MEETING_PATTERN = createPattern(
-  `(?!.*\\?)((?:${MEETING_NOUN}|meet|reunirme|quedar) (?:.+ )?(?:with|con) .*)`,
+  `(?!.*(?:\\?|\\b(?:what|yesterday|last|qué|ayer)${WORD_END}))((?:${MEETING_NOUN}|meet|reunirme|quedar) (?:.+ )?(?:with|con) .*)`,
 );
 
 /** Requests to change an item, or to create one of a kind that has no confirm card. */
@@ -55,7 +55,11 @@ const UNSUPPORTED_PATTERNS = [
   `${CREATE_VERB} ${ARTICLE}${NEW}(?:note|project|event|script|nota|proyecto|evento|gui[oó]n)${WORD_END}`,
   '(?:reschedule|postpone|delete|rename|aplaza|posp[oó]n|reprograma|borra|elimina|renombra) [^?]+$',
   '(?:cancel|remove|cancela|quita) (?:the|my|el|la|mi) [^?]+$',
-  '(?:move|mueve) [^?]+ (?:to|al?|para) [^?]+$',
+  '(?:complete|finish|close|completa|termina|cierra) (?:the|my|la|mi) (?:task|tarea) [^?]+$',
+  '(?:send|write|env[ií]a|manda|escribe)(?:le)? (?:an?|the|una?|las?) (?:e-?mail|message|invitations?|correo|mensaje|invitaci[oó]n(?:es)?) ',
+  '(?:invite|invita a|assign|asigna) [^?]+ (?:to|al?) [^?]+$',
+  `${ADD_VERB} [^?]+ (?:to the|a la) (?:[^?]+ )?(?:meeting|agenda|note|reuni[oó]n|nota)${WORD_END}`,
+  '(?:move|change (?:the|my)|mueve|cambia) [^?]+ (?:to|al?|para) [^?]+$',
   '(?:mark|marca) [^?]+ (?:as|como) (?:done|completed?|hech[ao]|completad[ao])',
 ].map(createPattern);
 

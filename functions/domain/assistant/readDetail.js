@@ -5,6 +5,11 @@ const CALENDAR_NOUNS = createWordSet('meeting event appointment reunion evento c
 
 /** The first pattern that matches folded text names the field. It captures the name of the item. */
 const FIELD_PATTERNS = Object.entries({
+  due: [
+    'when (?:is|s) (.+) due',
+    '(?:what|when) (?:is|s) the (?:deadline|due date) (?:for|of) (.+)',
+    '(?:cuando vence|para cuando es|cual es (?:el plazo|la fecha limite) (?:del?|para)) (.+)',
+  ],
   time: [
     '(?:when|what time|what day) (?:is|s|was|do (?:i|we) have) (.+)',
     '(?:when|what time) does (.+) (?:start|begin)',
@@ -15,10 +20,22 @@ const FIELD_PATTERNS = Object.entries({
     'who (?:(?:is|s|was) (?:coming|going|invited|attending|in|at)|attends|attended|will (?:attend|be)) (.+)',
     'quien(?:es)? (?:vienen?|van?|asisten?|asistio|asistieron|estuvo|estuvieron) (.+)',
   ],
+  agenda: [
+    '(?:what (?:is|s|was)(?: on)?|show|show me) the agenda (?:for|of) (.+)',
+    '(?:cual (?:es|era)|que hay en|muestrame) el orden del dia (?:del?|para) (.+)',
+  ],
+  missingSignatures: [
+    'who (?:has not|hasn t|still (?:has|needs) to) sign(?:ed)? (.+?)(?: yet)?',
+    '(?:a )?quien(?:es)? (?:(?:le )?faltan? por firmar|no han? firmado)(?: todavia| aun)? (.+)',
+  ],
   signatures: ['who (?:has |s )?signed (.+)', 'quien(?:es)? (?:han? firmado|firmo|firmaron) (.+)'],
   agreements: [
     'what (?:did we (?:agree|decide)(?: on| to)?|was (?:agreed|decided)|(?:are|were) the (?:agreements|decisions)) (?:in|at|from|of) (.+)',
     '(?:que (?:acordamos|decidimos|se acordo|se decidio)|cuales (?:son|fueron) los acuerdos) (?:en|del?) (.+)',
+  ],
+  sharedAgreements: [
+    'what (?:(?:did|have) (?:we|i) (?:agreed?|decided?)(?: on)?|(?:was|has been) (?:agreed|decided)) with (.+)',
+    '(?:que (?:acordamos|acorde|decidimos|hemos acordado|se (?:acordo|decidio|ha acordado))|en que (?:quedamos|quede)) con (.+)',
   ],
   actionItems: [
     'what (?:are|were) the action items (?:in|at|from|of) (.+)',
@@ -26,13 +43,28 @@ const FIELD_PATTERNS = Object.entries({
   ],
   ownActionItems: [
     '(?:(?:what are|show|show me|list) )?my (?:open )?action items',
-    'what action items do i have',
+    '(?:what|which) action items (?:do i have|are assigned to me)',
+    'do i have (?:any )?(?:open |pending )?action items',
     '(?:(?:cuales son|muestrame|dime) )?mis acciones(?: pendientes)?',
-    'que acciones tengo(?: pendientes| asignadas)?',
+    '(?:que acciones tengo|tengo (?:acciones|alguna accion))(?: pendientes?| asignadas?)?',
+  ],
+  assignedActionItems: [
+    'what does (.+) (?:have|need) to do',
+    'what (?:are|were) (.+) s (?:open )?(?:action items|tasks)',
+    '(?:what|which)(?: action items| tasks)? (?:is|s|are) assigned to (.+)',
+    'que (?:acciones |tareas )?tiene (?:que hacer |pendientes? |asignad[oa]s? )(.+)',
+    'que (?:acciones|tareas) tiene (.+)',
   ],
   tasks: [
-    '(?:what|which|show|show me|list)(?: s| is| are| do| i| have| my| the| open| still)* (?:tasks?|left|due|pending|to do)(?: are| is| do| i| have| there| left| open| to)* (?:in|for|on|tagged|with the tag) (.+)',
-    '(?:que|muestrame|dime)(?: me| mis| las)* (?:tareas|quedan?|faltan?|vencen?|tengo pendiente|tengo que hacer)(?: tengo| hay| quedan| pendientes| por hacer)* (?:en|del?|(?:con|tienen) la etiqueta) (.+)',
+    '(?:what|which|how many|show|show me|list)(?: tasks| s| is| are| do| i| have| my| the| open| still)* (?:tasks?|left|due|pending|to do)(?: are| is| do| i| have| there| left| open| to)* (?:in|for|on|tagged|with the tag) (.+)',
+    '(?:que|cuantas|muestrame|dime)(?: me| mis| las| tareas| tengo| hay)* (?:tasks|tareas|quedan?|faltan?|vencen?|tengo pendiente|tengo que hacer)(?: tengo| hay| quedan| pendientes| por hacer)* (?:en|del?|(?:con|tienen) la etiqueta) (.+)',
+  ],
+  project: [
+    '(?:what (?:is|s)(?: there)?|what do i have) in (.+)',
+    '(?:what (?:is|s) the )?(?:status|progress) (?:of|on) (.+)',
+    'how (?:is|s) (.+) (?:going|doing|coming along)',
+    '(?:que (?:hay|tengo) en|como (?:va|vamos con|llevo)|(?:cual es el )?estado del?) (.+)',
+    '(?:show me|show|muestrame) (.+)',
   ],
 }).flatMap(([field, sources]) => sources.map((source) => [field, new RegExp(`^${source}$`)]));
 
@@ -45,15 +77,42 @@ const KIND_WORDS = createWordSet(
 export const listNameWords = (words) =>
   words.filter((word) => ![STOP_WORDS, CALENDAR_NOUNS, KIND_WORDS].some((set) => set.has(word)));
 
+const MEETING_FIELDS = [
+  'time',
+  'location',
+  'attendees',
+  'agenda',
+  'signatures',
+  'missingSignatures',
+  'agreements',
+  'actionItems',
+];
+const POSITION_PATTERN =
+  /^(?:(?:to|at|in|a|en|my|our|the|mi|la|nuestra) )*(?:(next|proxima|siguiente)|last|latest|ultima) (?:meeting|reunion)\b/;
+const LAST_MET_PATTERN =
+  /^(?:when did (?:i|we) last (?:meet|see)|cuando (?:me reuni|nos reunimos)(?: por ultima vez)? con) (.+?)(?: por ultima vez)?$/;
+
 /**
  * Reads a question about one field of a named item, from its folded `text`. Returns
- * `{ field, subject, hasCalendarNoun }` or null. Only `ownActionItems` has an empty `subject`.
+ * `{ field, subject, position, hasCalendarNoun }` or null. `position` is `next` or
+ * `last` for such a meeting, or null. Only those and `ownActionItems` can have an empty `subject`.
  */
-export function readDetail(text) {
+export function readDetail(question) {
+  const text = question.replace(LAST_MET_PATTERN, 'when was my last meeting with $1');
   const [field, pattern] = FIELD_PATTERNS.find(([, candidate]) => candidate.test(text)) ?? [];
   if (!field) return null;
-  const words = text.match(pattern)[1]?.split(' ') ?? [];
+  const name = text.match(pattern)[1] ?? '';
+  const positionMatch = MEETING_FIELDS.includes(field) && name.match(POSITION_PATTERN);
+  const position = positionMatch ? (positionMatch[1] ? 'next' : 'last') : null;
+  // The schedule answers when the next meeting is.
+  if (field === 'time' && position === 'next') return null;
+  const words = (position ? name.replace(POSITION_PATTERN, '') : name).split(' ').filter(Boolean);
   const subject = listNameWords(words).join(' ');
-  if (!subject && field !== 'ownActionItems') return null;
-  return { field, subject, hasCalendarNoun: words.some((word) => CALENDAR_NOUNS.has(word)) };
+  if (!subject && !position && field !== 'ownActionItems') return null;
+  return {
+    field,
+    subject,
+    position,
+    hasCalendarNoun: words.some((word) => CALENDAR_NOUNS.has(word)),
+  };
 }

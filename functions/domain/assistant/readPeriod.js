@@ -12,7 +12,7 @@ const MAX_DAY_COUNT = 366;
 const MAX_LEAD_MONTH_COUNT = 9;
 
 const PAST_PATTERN =
-  /\b(did|was|were|had|last|happened|tuve|tuvimos|tenia|hubo|hice|pasad[oa]|vencio|vencia|acordamos|decidimos|summari[sz]e|resume|resumeme)\b/;
+  /\b(did|was|were|had|last|happened|tuve|tuvimos|tenia|hubo|hice|finished|completed|hecho|termine|terminado|agreed|decided|acordo|decidio|pasad[oa]|vencio|vencia|acordamos|decidimos|summari[sz]e|resume|resumeme)\b/;
 const DEADLINE_PATTERN = /\b(by|before|until|hasta|antes)\b/;
 
 // Abbreviations such as `sat` and `mar` are also words.

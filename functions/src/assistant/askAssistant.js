@@ -3,6 +3,7 @@ import { readIntent } from '../../domain/assistant/readIntent.js';
 import { toInstant, toLocalDateTime } from '../../domain/dates.js';
 import { queryReadable } from '../sync/queryReadable.js';
 import { buildDocument } from '../sync/syncedWrites.js';
+import { answerList } from './answers/answerList.js';
 import { answerQuestion } from './answers/answerQuestion.js';
 import { answerSchedule } from './answers/answerSchedule.js';
 import { answerSummary } from './answers/answerSummary.js';
@@ -18,6 +19,7 @@ const ANSWER_BUILDERS = {
   command: () => ({ actionStatus: 'pending' }),
   notice: (context, { intent }) => ({ notice: intent.notice }),
   schedule: answerSchedule,
+  list: answerList,
   summary: answerSummary,
   question: answerQuestion,
 };
@@ -37,7 +39,10 @@ async function isWorkspaceEmpty(context, member) {
 async function answerRequest(context, request) {
   const { intent, member } = request;
   const answer = { ...EMPTY_ANSWER, ...(await ANSWER_BUILDERS[intent.type](context, request)) };
-  const hasNoResult = !['command', 'notice'].includes(intent.type) && answer.citations.length === 0;
+  const hasNoResult =
+    !['command', 'notice', 'list'].includes(intent.type) &&
+    answer.citations.length === 0 &&
+    !intent.isFreeTime;
   return hasNoResult && (await isWorkspaceEmpty(context, member))
     ? { ...EMPTY_ANSWER, notice: 'no_content' }
     : answer;
@@ -51,7 +56,7 @@ export async function askAssistant(context, { data: { messageId, text, timeZone 
   const history = await loadHistory(context, member, reader);
 
   const now = context.clock.now();
-  const localTime = { today: toLocalDateTime(now, timeZone).date, timeZone };
+  const localTime = { now: toInstant(now), today: toLocalDateTime(now, timeZone).date, timeZone };
   const previousIntent = history.at(-1)?.intent;
   const intent = readIntent(text, { now, timeZone, locale: member.locale, previousIntent });
   const request = { member, reader, text, intent, history, localTime };

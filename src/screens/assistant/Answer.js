@@ -1,11 +1,10 @@
 import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { addDays } from '../../../functions/domain/dates';
 import { Text } from '../../components/Text';
-import { RADIUS, SPACE } from '../../constants/layout';
-import { useDateFormat } from '../../hooks/useDateFormat';
+import { RADIUS } from '../../constants/layout';
 import { useTranslation } from '../../hooks/useTranslation';
+import { ListHeading, ScheduleHeading } from './AnswerHeadings';
 import { CitationList } from './CitationList';
 import { getCitationTitle, useOpenCitation } from './citations';
 
@@ -18,6 +17,7 @@ const LABELLED_SECTIONS = [
   'location',
   'attendees',
   'signatures',
+  'missingSignatures',
 ];
 
 /** A shortcut to the source. The row below the answer is its full-size target. */
@@ -63,52 +63,6 @@ function Statements({ message: { statements, citations, isQuoted, summaryTitle }
   ));
 }
 
-/** Says which days a schedule answer covers, and what it found. Dates are absolute, since the thread is kept. */
-function ScheduleHeading({ schedule: { period, counts, hasMore }, intent, shownCount }) {
-  const { t } = useTranslation();
-  const { formatDate } = useDateFormat();
-  const countEntries = ['meetings', 'events', 'tasks', 'overdue']
-    .map((name) => [name, counts[name]])
-    .filter(([, count]) => count > 0);
-  const totalCount = countEntries.reduce((sum, [, count]) => sum + count, 0);
-
-  function getTitle() {
-    if (intent.isNextOnly) return t('assistant.schedule.next');
-    if (intent.isOverdueOnly) return t('assistant.schedule.overdueTitle');
-    if (!period) return t('assistant.schedule.openTitle');
-    const lastDate = addDays(period.endDate, -1);
-    if (lastDate === period.startDate) return formatDate(lastDate, 'long');
-    return [period.startDate, lastDate].map((date) => formatDate(date, 'short')).join(' – ');
-  }
-
-  function getSummary() {
-    const emptyKey =
-      intent.subject || intent.priorities || intent.detail ? 'filtered' : intent.scope;
-    if (totalCount === 0) return t(`assistant.schedule.empty.${emptyKey}`);
-    const parts = countEntries.map(([name, count]) =>
-      t(`assistant.schedule.counts.${name}`, { count }),
-    );
-    const last = parts.pop();
-    const list =
-      parts.length > 0 ? t('assistant.schedule.list', { first: parts.join(', '), last }) : last;
-    return t(hasMore ? 'assistant.schedule.atLeast' : 'assistant.schedule.total', { list });
-  }
-
-  return (
-    <View style={styles.heading}>
-      <Text role="heading" variant="titleSmall">
-        {getTitle()}
-      </Text>
-      {intent.isNextOnly && totalCount > 0 ? null : <Text>{getSummary()}</Text>}
-      {hasMore || totalCount > shownCount ? (
-        <Text variant="bodySmall" color="onSurfaceVariant">
-          {t('assistant.schedule.partial')}
-        </Text>
-      ) : null}
-    </View>
-  );
-}
-
 export function Answer({ message }) {
   const { t } = useTranslation();
   const { notice, schedule, intent, summaryTitle, citations, statements } = message;
@@ -117,7 +71,7 @@ export function Answer({ message }) {
   return (
     <>
       {notice ? <Text>{t(`assistant.notices.${notice}`)}</Text> : null}
-      {notice && citations.length > 0 ? (
+      {notice === 'no_support' && citations.length > 0 ? (
         <Text color="onSurfaceVariant">{t('assistant.nearMatches')}</Text>
       ) : null}
       {summaryTitle && !notice ? (
@@ -128,6 +82,7 @@ export function Answer({ message }) {
       {schedule ? (
         <ScheduleHeading schedule={schedule} intent={intent} shownCount={citations.length} />
       ) : null}
+      {intent.type === 'list' ? <ListHeading message={message} /> : null}
       <Statements message={message} hasMarks={hasMarks} />
       {citations.length > 0 ? <CitationList citations={citations} isNumbered={hasMarks} /> : null}
     </>
@@ -135,6 +90,5 @@ export function Answer({ message }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACE.xs / 2 },
   mark: { borderRadius: RADIUS.chip },
 });

@@ -11,12 +11,16 @@ export const getCitationTitle = ({ title, startS }) =>
 export function useOpenCitation() {
   const navigation = useNavigation();
   return ({ collection, id, startS, occurrenceDate }) => {
-    const [routeName, params] = ITEM_KINDS[collection].getRoute({ id });
+    const [routeName, params, options] = ITEM_KINDS[collection].getRoute({ id });
     Keyboard.dismiss();
-    navigation.navigate(routeName, {
-      ...params,
-      startS: startS ?? undefined,
-      occurrenceDate: occurrenceDate ?? undefined,
-    });
+    navigation.navigate(
+      routeName,
+      {
+        ...params,
+        startS: startS ?? undefined,
+        occurrenceDate: occurrenceDate ?? undefined,
+      },
+      options,
+    );
   };
 }

@@ -1,32 +1,42 @@
-/** Answers a question about one field of a named meeting or event from that field. No model takes part. */
-import { buildCitation, buildCitedAnswer } from '../../../domain/assistant/citations.js';
+/** Answers a question about one field of a named meeting, event or task from that field. No model takes part. */
+import { buildCitation } from '../../../domain/assistant/citations.js';
 import { describeActionItem } from '../../../domain/assistant/listSections.js';
+import { parseParagraphs } from '../../../domain/assistant/parseParagraphs.js';
 import { listNameWords } from '../../../domain/assistant/readDetail.js';
 import { listTerms } from '../../../domain/assistant/terms.js';
 import { createWindow } from '../../../domain/calendar/occurrences.js';
-import { addDays, toLocalDateTime } from '../../../domain/dates.js';
-import { getActionItemTaskId } from '../../../domain/meetings/actionItemTasks.js';
+import { addDays, isDateOnly, toLocalDateTime } from '../../../domain/dates.js';
 import { listActionItems, listAgreements } from '../../../domain/meetings/entries.js';
 import { listAttendees, listParticipants } from '../../../domain/meetings/participants.js';
+import { canSign } from '../../../domain/meetings/status.js';
 import { listWords } from '../../../domain/text/listWords.js';
-import { queryReadable } from '../../sync/queryReadable.js';
-import { keepFirstOfEachItem } from '../items.js';
-import { listMeetings, listSourceEventsByTerm } from './listSchedule.js';
+import { NEXT_ITEM_DAY_COUNT } from './answerSchedule.js';
+import { buildFieldAnswer } from './buildAnswer.js';
+import {
+  hasSubject,
+  listCalendar,
+  listMeetings,
+  listRecentMeetings,
+  listSourceEventsByTerm,
+} from './listSchedule.js';
 
 const UPCOMING_DAY_COUNT = 366;
-const RECENT_MEETING_COUNT = 30;
-const MAX_OWN_ACTION_ITEM_COUNT = 20;
+const MAX_AGENDA_PARAGRAPH_COUNT = 20;
 
 function joinNames(people) {
   const names = people.map(({ name, email }) => name ?? email).filter(Boolean);
   return names.length > 0 ? [names.join(', ')] : [];
 }
 
+export const listMissingSigners = (meeting) => joinNames(listAttendees(meeting).filter(canSign));
+
 /**
  * `listTexts` reads the field. `isUpcoming` prefers the next item with the name to the latest one.
- * With `canBeInMinutes`, an empty field leaves the question to retrieval.
+ * With `canBeInMinutes`, an empty field leaves the question to retrieval. A field with no `listTexts`
+ * is a date, which a citation shows in the time zone and language of the device.
  */
 const FIELDS = {
+  due: { isUpcoming: true },
   time: { isUpcoming: true, hasEvents: true },
   location: {
     isUpcoming: true,
@@ -38,6 +48,15 @@ const FIELDS = {
     listTexts: (meeting) =>
       joinNames(listParticipants(meeting).filter(({ response }) => response !== 'declined')),
   },
+  agenda: {
+    isUpcoming: true,
+    listTexts: ({ agendaMd }) =>
+      parseParagraphs(agendaMd)
+        .map(({ text }) => text)
+        .filter(Boolean)
+        .slice(0, MAX_AGENDA_PARAGRAPH_COUNT),
+  },
+  missingSignatures: { emptyNotice: 'no_missing_signatures', listTexts: listMissingSigners },
   signatures: {
     listTexts: (meeting) =>
       joinNames(listAttendees(meeting).filter(({ signStatus }) => signStatus === 'signed')),
@@ -52,15 +71,6 @@ const FIELDS = {
       listActionItems(meeting).map((item) => describeActionItem(item, listParticipants(meeting))),
   },
 };
-
-/** Resolves to the meetings that start today or earlier, newest first. */
-async function listRecentMeetings(context, { member, reader, localTime }) {
-  const { endAt } = createWindow(localTime.today, addDays(localTime.today, 1), localTime.timeZone);
-  const query = queryReadable(context, member, 'meetings')
-    .where('startAt', '<', endAt)
-    .orderBy('startAt', 'desc');
-  return (await reader.listItems('meetings', query, RECENT_MEETING_COUNT)).documents;
-}
 
 /** Retrieval returns any few of the meetings that share a title, and no event of a calendar source. */
 async function listCandidates(context, request, { isUpcoming, hasEvents }, terms) {
@@ -93,69 +103,76 @@ function selectNearest(sources, isUpcoming, localTime) {
   return nearest?.source;
 }
 
-function buildDetailAnswer(drafts, localTime) {
-  const answer = buildCitedAnswer(drafts, localTime);
-  const sourceItems = answer.citations.map(({ collection, id }) => ({ collection, id }));
-  return { ...answer, sourceItems: keepFirstOfEachItem(sourceItems) };
+/** Resolves to the source of "my next meeting", which can be an event, or of "my last meeting". */
+async function findByPosition(context, request) {
+  const { position, subject } = request.intent.detail;
+  const { now, today, timeZone } = request.localTime;
+  const isNext = position === 'next';
+  const lists = isNext
+    ? await listCalendar(
+        context,
+        request,
+        createWindow(today, addDays(today, NEXT_ITEM_DAY_COUNT), timeZone),
+      )
+    : { meetings: { documents: await listRecentMeetings(context, request) } };
+  const sources = Object.entries(lists)
+    .flatMap(([collection, { documents }]) =>
+      documents.map((document) => ({ collection, document })),
+    )
+    .filter(
+      ({ collection, document }) => collection === 'meetings' || !isDateOnly(document.startAt),
+    )
+    .filter(({ document }) => hasSubject(document, subject) && document.startAt >= now === isNext)
+    .sort((first, second) => first.document.startAt.localeCompare(second.document.startAt));
+  return sources.at(isNext ? 0 : -1);
 }
 
 /**
- * Resolves to the answer to `intent.detail`, or to null if no item has that name. `chunks` are the
- * retrieved ones. A name that is at most half of a title counts only if no other item is supporting:
+ * A name that is at most half of a title counts only if no other item of `chunks` is supporting:
  * "Where is the office?" does not ask about the meeting "Office move kick-off".
  */
-export async function answerItemDetail(context, request, chunks) {
-  const { intent, localTime } = request;
-  const { field: section, subject, hasCalendarNoun } = intent.detail;
-  const field = FIELDS[section];
+async function findByName(context, request, chunks) {
+  const { field: fieldName, subject, hasCalendarNoun } = request.intent.detail;
+  const field = FIELDS[fieldName];
   const terms = [...new Set(listTerms(subject))];
-  const collections = field.hasEvents ? ['meetings', 'events'] : ['meetings'];
+  const hasField = ({ collection, document }) =>
+    fieldName === 'due'
+      ? collection === 'tasks' && document.dueAt && document.status !== 'done'
+      : collection === 'meetings' || (collection === 'events' && field.hasEvents);
   const candidates = [...(await listCandidates(context, request, field, terms)), ...chunks];
 
   const listTitleTerms = ({ document }) =>
     listTerms(listNameWords(listWords(document.title)).join(' '));
   const isMatch = (source) =>
-    collections.includes(source.collection) &&
-    terms.every((term) => listTitleTerms(source).includes(term));
+    hasField(source) && terms.every((term) => listTitleTerms(source).includes(term));
   const acceptsPartialName =
     hasCalendarNoun || !chunks.some((chunk) => chunk.isSupporting && !isMatch(chunk));
   const matches = candidates
     .filter(isMatch)
-    .filter((source) => acceptsPartialName || 2 * terms.length > listTitleTerms(source).length)
-    .map(({ collection, document }) => ({ collection, document, section }));
-
-  const source = selectNearest(matches, field.isUpcoming, localTime);
-  if (!source) return null;
-  const citations = [buildCitation(source, localTime)];
-  // A citation shows its date, in the time zone and language of the device.
-  if (section === 'time') return { citations };
-  const drafts = field
-    .listTexts(source.document)
-    .map((text) => ({ text, section, sources: [source] }));
-  if (drafts.length > 0) return buildDetailAnswer(drafts, localTime);
-  return field.canBeInMinutes ? null : { notice: 'no_support', citations };
+    .filter((source) => acceptsPartialName || 2 * terms.length > listTitleTerms(source).length);
+  return selectNearest(matches, field.isUpcoming, request.localTime);
 }
 
-/** Lists the member's open action items of recent meetings. A copied item is listed once. */
-export async function answerOwnActionItems(context, request) {
-  const { member, reader, localTime } = request;
-  const entries = (await listRecentMeetings(context, request))
-    .flatMap((meeting) => listActionItems(meeting).map((item) => ({ meeting, item })))
-    .filter(({ item }, index, all) => all.findIndex((entry) => entry.item.id === item.id) === index)
-    .filter(({ item }) => item.assigneeId === member.id && !item.isDone)
-    .slice(0, MAX_OWN_ACTION_ITEM_COUNT);
-  const tasks = await Promise.all(
-    entries.map(({ meeting, item }) =>
-      reader.getItem({ collection: 'tasks', id: getActionItemTaskId(meeting, item) }),
-    ),
-  );
-  const section = 'actionItems';
-  const drafts = entries
-    .filter((_, index) => tasks[index]?.status !== 'done')
-    .map(({ meeting, item }) => ({
-      text: item.text,
-      section,
-      sources: [{ collection: 'meetings', document: meeting, section }],
-    }));
-  return drafts.length > 0 ? buildDetailAnswer(drafts, localTime) : { notice: 'no_action_items' };
+/** Resolves to the answer to `intent.detail`, or to null if it names no item. `chunks` are the retrieved ones. */
+export async function answerItemDetail(context, request, chunks) {
+  const { intent, localTime } = request;
+  const { field: section, position } = intent.detail;
+  const field = FIELDS[section];
+  if (!field) return null;
+  const match = await (position ? findByPosition : findByName)(context, request, chunks);
+  if (!match) return position ? { notice: 'no_meeting' } : null;
+
+  const source = { collection: match.collection, document: match.document, section };
+  const citations = [buildCitation(source, localTime)];
+  if (!field.listTexts) return { citations };
+  const texts =
+    source.collection === 'meetings' || field.hasEvents ? field.listTexts(source.document) : [];
+  if (texts.length > 0)
+    return buildFieldAnswer(
+      texts.map((text) => ({ text, section, sources: [source] })),
+      localTime,
+    );
+  return field.canBeInMinutes && !position
+    ? null
+    : { notice: field.emptyNotice ?? 'no_support', citations };
 }

@@ -4,7 +4,12 @@ import { listQuotes, quoteSentences } from '../../../domain/assistant/quoteSente
 import { listQueryTerms } from '../../../domain/assistant/rankChunks.js';
 import { getItemKey, keepFirstOfEachItem } from '../items.js';
 import { retrieveChunks } from '../retrieval/retrieveChunks.js';
-import { answerItemDetail, answerOwnActionItems } from './answerDetail.js';
+import {
+  answerAssignedActionItems,
+  answerOwnActionItems,
+  answerSharedAgreements,
+} from './answerCommitments.js';
+import { answerItemDetail } from './answerDetail.js';
 import { answerNamedTasks } from './answerSchedule.js';
 import { buildAnswer } from './buildAnswer.js';
 
@@ -16,6 +21,15 @@ const MAX_TOPIC_LENGTH = 500;
 
 /** A question with so few terms is read in the context of the turn before it. */
 const MAX_ELLIPTICAL_TERM_COUNT = 2;
+
+/** These need no retrieval. One that resolves to null leaves the question to it. */
+const DIRECT_ANSWER_BUILDERS = {
+  ownActionItems: answerOwnActionItems,
+  assignedActionItems: answerAssignedActionItems,
+  sharedAgreements: answerSharedAgreements,
+  tasks: answerNamedTasks,
+  project: answerNamedTasks,
+};
 
 function getTopic(previousTurn) {
   const itemKeys = keepFirstOfEachItem(previousTurn.citations).map(getItemKey);
@@ -33,9 +47,8 @@ function citeNearMatches(chunks, localTime) {
 /** Answers a question about the member's content. */
 export async function answerQuestion(context, request) {
   const { text, intent, history, localTime } = request;
-  if (intent.detail?.field === 'ownActionItems') return answerOwnActionItems(context, request);
-  const taskAnswer = intent.detail?.field === 'tasks' && (await answerNamedTasks(context, request));
-  if (taskAnswer) return taskAnswer;
+  const directAnswer = await DIRECT_ANSWER_BUILDERS[intent.detail?.field]?.(context, request);
+  if (directAnswer) return directAnswer;
 
   const previousTurn = history.at(-1);
   const termCount = listQueryTerms(text).filter(({ isFraming }) => !isFraming).length;
@@ -49,8 +62,7 @@ export async function answerQuestion(context, request) {
     text: continuesTopic ? `${topic.text} ${text}` : text,
     topic,
   });
-  const isItemDetail = intent.detail && intent.detail.field !== 'tasks';
-  const detailAnswer = isItemDetail && (await answerItemDetail(context, request, chunks));
+  const detailAnswer = intent.detail && (await answerItemDetail(context, request, chunks));
   if (detailAnswer) return { ...detailAnswer, topicText: intent.detail.subject };
 
   const modelSources = chunks.slice(0, MAX_MODEL_SOURCE_COUNT).map((chunk) => ({

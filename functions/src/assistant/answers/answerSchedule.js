@@ -1,11 +1,14 @@
 import { buildCitation } from '../../../domain/assistant/citations.js';
+import { listFreeDays } from '../../../domain/assistant/listFreeDays.js';
 import { createWindow } from '../../../domain/calendar/occurrences.js';
-import { addDays, isDateOnly, toInstant, toLocalDateTime } from '../../../domain/dates.js';
+import { addDays, isDateOnly, toLocalDateTime } from '../../../domain/dates.js';
 import { listAgreements } from '../../../domain/meetings/entries.js';
 import {
   hasSubject,
   listCalendar,
-  listNamedTasks,
+  listCompletedTasks,
+  listProjectTasks,
+  listTaggedTasks,
   listTasks,
   listUndatedTasks,
 } from './listSchedule.js';
@@ -13,7 +16,7 @@ import {
 const MAX_ENTRY_COUNT = 30;
 const MAX_AGREEMENT_COUNT = 5;
 const DEFAULT_DAY_COUNT = 7;
-const NEXT_ITEM_DAY_COUNT = 90;
+export const NEXT_ITEM_DAY_COUNT = 90;
 
 const holdsDate = ({ startDate, endDate }, date) => startDate <= date && date < endDate;
 
@@ -31,6 +34,11 @@ async function loadTaskLists(context, request, period) {
   const { intent, localTime } = request;
   const { today } = localTime;
   const loadOverdue = () => listTasks(context, request, { startDate: null, endDate: today });
+  if (intent.isCompleted) {
+    const window = createWindow(period.startDate, period.endDate, localTime.timeZone);
+    return [await listCompletedTasks(context, request, window)];
+  }
+  if (intent.isUndatedOnly) return [await listUndatedTasks(context, request)];
   if (intent.isOverdueOnly) return [await loadOverdue()];
   if (!period)
     return Promise.all([listTasks(context, request, {}), listUndatedTasks(context, request)]);
@@ -58,14 +66,20 @@ async function loadLists(context, request, period) {
 
 function buildEntry(collection, document, localTime) {
   const citation = buildCitation({ collection, document }, localTime);
+  citation.date = document.completedAt ?? citation.date;
   const { date, time } = citation.date ? toLocalDateTime(citation.date, localTime.timeZone) : {};
-  const isOverdue = collection === 'tasks' && date < localTime.today;
+  const isOverdue = collection === 'tasks' && !citation.isDone && date < localTime.today;
   return {
     document,
     citation: { ...citation, isOverdue, occurrenceDate: document.occurrenceDate ?? null },
     // Overdue and undated tasks come last, so that they never crowd out the period itself.
     sortKey: `${Number(isOverdue || !date)} ${date ?? '~'} ${time ?? ''}`,
   };
+}
+
+function getCountName({ collection, isOverdue, isDone }) {
+  if (isDone) return 'completed';
+  return isOverdue ? 'overdue' : collection;
 }
 
 function listAgreementStatements(entries) {
@@ -81,7 +95,7 @@ function listAgreementStatements(entries) {
 }
 
 /** `lists` holds `[collection, { documents, hasMore }]` pairs. */
-function buildScheduleAnswer(context, { intent, localTime }, period, lists) {
+function buildScheduleAnswer({ intent, localTime }, period, lists) {
   const allEntries = lists
     .flatMap(([collection, { documents }]) =>
       documents
@@ -93,21 +107,33 @@ function buildScheduleAnswer(context, { intent, localTime }, period, lists) {
       first.sortKey < second.sortKey ? -1 : Number(first.sortKey > second.sortKey),
     );
 
-  const now = toInstant(context.clock.now());
+  const { now } = localTime;
   const isUpcoming = ({ citation: { collection, date } }) =>
     isDateOnly(date) ? collection !== 'events' : date >= now;
-  const entries = intent.isNextOnly ? allEntries.filter(isUpcoming).slice(0, 1) : allEntries;
+  const hasBegun = ({ citation: { date } }) => date <= (isDateOnly(date) ? localTime.today : now);
+  const periodEntries = intent.isCompleted ? allEntries.filter(hasBegun) : allEntries;
+  const entries = intent.isNextOnly ? periodEntries.filter(isUpcoming).slice(0, 1) : periodEntries;
   const shownEntries = entries.slice(0, MAX_ENTRY_COUNT);
-  const counts = { meetings: 0, events: 0, tasks: 0, overdue: 0 };
-  for (const { citation } of entries)
-    counts[citation.isOverdue ? 'overdue' : citation.collection] += 1;
+  const counts = { meetings: 0, events: 0, tasks: 0, overdue: 0, completed: 0 };
+  for (const { citation } of entries) counts[getCountName(citation)] += 1;
   const statements = intent.isSummary ? listAgreementStatements(shownEntries) : [];
+  const hasMore = !intent.isNextOnly && lists.some(([, list]) => list.hasMore);
+  // An item that was not read could fill any gap.
+  const freeDays =
+    intent.isFreeTime && !hasMore
+      ? listFreeDays(
+          entries.map(({ document }) => document),
+          period,
+          localTime,
+        )
+      : [];
 
   return {
     schedule: {
       period,
       counts,
-      hasMore: !intent.isNextOnly && lists.some(([, list]) => list.hasMore),
+      hasMore,
+      freeDays,
     },
     citations: shownEntries.map(({ citation }) => citation),
     statements,
@@ -121,19 +147,26 @@ function buildScheduleAnswer(context, { intent, localTime }, period, lists) {
 /** Answers from the member's tasks, meetings and events. No model takes part, so no date is invented. */
 export async function answerSchedule(context, request) {
   const period = resolvePeriod(request.intent, request.localTime.today);
-  return buildScheduleAnswer(context, request, period, await loadLists(context, request, period));
+  return buildScheduleAnswer(request, period, await loadLists(context, request, period));
 }
 
 /** Resolves to the open tasks of the project or tag in `intent.detail`, or to null if there is neither. */
 export async function answerNamedTasks(context, request) {
   const { today, timeZone } = request.localTime;
-  const { subject, period } = request.intent.detail;
-  const list = await listNamedTasks(context, request, subject);
+  const { detail, isOverdueOnly, isUndatedOnly } = request.intent;
+  const { field, subject, period } = detail;
+  const list =
+    (await listProjectTasks(context, request, subject)) ??
+    (field === 'tasks' ? await listTaggedTasks(context, request, subject) : null);
   if (!list) return null;
-  function isDueInPeriod({ dueAt }) {
-    const date = dueAt && toLocalDateTime(dueAt, timeZone).date;
-    return date && date < period.endDate && (date >= period.startDate || holdsDate(period, today));
+  function hasRequestedDate({ dueAt }) {
+    if (!dueAt) return !period && !isOverdueOnly;
+    const { date } = toLocalDateTime(dueAt, timeZone);
+    if (isUndatedOnly || (isOverdueOnly && date >= today)) return false;
+    return (
+      !period || (date < period.endDate && (date >= period.startDate || holdsDate(period, today)))
+    );
   }
-  const documents = period ? list.documents.filter(isDueInPeriod) : list.documents;
-  return buildScheduleAnswer(context, request, period, [['tasks', { ...list, documents }]]);
+  const documents = list.documents.filter(hasRequestedDate);
+  return buildScheduleAnswer(request, period, [['tasks', { ...list, documents }]]);
 }

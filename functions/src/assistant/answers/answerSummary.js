@@ -1,11 +1,13 @@
 import { buildChunks } from '../../../domain/assistant/buildChunks.js';
 import { getChunkText } from '../../../domain/assistant/getChunkText.js';
 import { scoreText } from '../../../domain/assistant/rankChunks.js';
+import { listNameWords } from '../../../domain/assistant/readDetail.js';
 import { summarizeChunks } from '../../../domain/assistant/summarizeChunks.js';
 import { createWindow } from '../../../domain/calendar/occurrences.js';
 import { toInstant } from '../../../domain/dates.js';
 import { queryReadable } from '../../sync/queryReadable.js';
 import { retrieveChunks } from '../retrieval/retrieveChunks.js';
+import { answerNamedTasks } from './answerSchedule.js';
 import { buildAnswer } from './buildAnswer.js';
 import { hasSubject, listMeetings } from './listSchedule.js';
 
@@ -63,7 +65,9 @@ async function findTargets(context, request) {
 
   const citation = history
     .at(-1)
-    ?.citations.find((item) => !collection || item.collection === collection);
+    ?.citations.find((item) =>
+      collection ? item.collection === collection : item.collection !== 'projects',
+    );
   if (citation) {
     const document = await reader.getItem(citation);
     return document ? [{ collection: citation.collection, document }] : [];
@@ -94,8 +98,19 @@ async function summarizeTarget(reader, { collection, document }) {
   };
 }
 
-/** Summarizes a note, a meeting, a recording, a script or a task. */
+/** Resolves to the open tasks of the project that the request names, or to null. */
+function summarizeProject(context, request) {
+  const { collection, subject } = request.intent;
+  const name = listNameWords(subject.split(' ')).join(' ');
+  if (collection || !name) return null;
+  const intent = { detail: { field: 'project', subject: name, period: null } };
+  return answerNamedTasks(context, { ...request, intent });
+}
+
+/** Summarizes a project, a note, a meeting, a recording, a script or a task. */
 export async function answerSummary(context, request) {
+  const projectAnswer = await summarizeProject(context, request);
+  if (projectAnswer) return projectAnswer;
   const targets = await findTargets(context, request);
   if (targets.length === 0) return { notice: 'no_item' };
   const summaries = await Promise.all(

@@ -20,6 +20,12 @@ function buildConversation(history) {
   return { conversation, inheritedItems };
 }
 
+/** Returns the fields of an answer whose `[{ text, section, sources }]` are stored fields, as they are. */
+export function buildFieldAnswer(drafts, localTime) {
+  const sourceItems = drafts.flatMap(({ sources }) => sources.map(toItem));
+  return { ...buildCitedAnswer(drafts, localTime), sourceItems: keepFirstOfEachItem(sourceItems) };
+}
+
 /**
  * Resolves to the fields of an answer. The chat model writes it from `modelSources`. Without a usable
  * reply it is `quotes`, the `[{ text, section, sources }]` of the built-in engine.

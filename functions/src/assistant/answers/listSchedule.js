@@ -1,11 +1,15 @@
 /** Reads what a member has in a `createWindow` result, from the items themselves. */
 import { listNameWords } from '../../../domain/assistant/readDetail.js';
 import { listTerms } from '../../../domain/assistant/terms.js';
-import { listEventOccurrences, overlapsWindow } from '../../../domain/calendar/occurrences.js';
-import { addDays, toLocalDateTime } from '../../../domain/dates.js';
+import {
+  createWindow,
+  listEventOccurrences,
+  overlapsWindow,
+} from '../../../domain/calendar/occurrences.js';
+import { addDays, toInstant, toLocalDateTime } from '../../../domain/dates.js';
 import { findAttendee, listParticipants } from '../../../domain/meetings/participants.js';
 import { getSourceEventKey } from '../../../domain/meetings/sourceEvents.js';
-import { TASK_STATUSES } from '../../../domain/tasks/collections.js';
+import { INBOX_PROJECT_ID, TASK_STATUSES } from '../../../domain/tasks/collections.js';
 import { listWords } from '../../../domain/text/listWords.js';
 import { queryReadable } from '../../sync/queryReadable.js';
 
@@ -15,15 +19,19 @@ const EVENT_READ_LIMIT = 70;
 const SERIES_READ_LIMIT = 60;
 const NAMED_EVENT_READ_LIMIT = 30;
 const PROJECT_READ_LIMIT = 60;
+const RECENT_MEETING_COUNT = 30;
+
+/** The Inbox has no document. These are its names, as `listNameWords` returns them. */
+const INBOX_NAMES = ['inbox', 'bandeja', 'bandeja entrada'];
 
 const OPEN_STATUSES = TASK_STATUSES.filter((status) => status !== 'done');
 
-/** Whether the title, the tags or the people of `document` hold any term of `subject`, if it has one. */
+/** Whether the title, the tags or the people of `document` hold every term of `subject`, if it has one. */
 export function hasSubject(document, subject) {
   if (!subject) return true;
   const names = document.organizerId ? listParticipants(document).map(({ name }) => name) : [];
   const terms = listTerms([document.title, ...(document.tags ?? []), ...names].join(' '));
-  return listTerms(subject).some((term) => terms.includes(term));
+  return listTerms(subject).every((term) => terms.includes(term));
 }
 
 /** Dates and instants compare as strings, so the bounds have a margin of one day for any time zone. */
@@ -40,9 +48,40 @@ export async function listMeetings(context, { member, reader }, window) {
   return { documents: documents.filter((meeting) => overlapsWindow(meeting, window)), hasMore };
 }
 
+/** Resolves to the meetings that start today or earlier, newest first. */
+export async function listRecentMeetings(context, { member, reader, localTime }) {
+  const { endAt } = createWindow(localTime.today, addDays(localTime.today, 1), localTime.timeZone);
+  const query = queryReadable(context, member, 'meetings')
+    .where('startAt', '<', endAt)
+    .orderBy('startAt', 'desc');
+  return (await reader.listItems('meetings', query, RECENT_MEETING_COUNT)).documents;
+}
+
+const queryOpenTasks = (context, { member, intent }) =>
+  queryReadable(context, member, 'tasks').where('status', 'in', intent.statuses ?? OPEN_STATUSES);
+
+/** Resolves to the tasks that were completed in `window`, each with its `completedAt`. */
+export async function listCompletedTasks(context, { member, reader }, window) {
+  const query = queryReadable(context, member, 'tasks')
+    .where('status', '==', 'done')
+    .where('updatedAt', '>=', window.startAt)
+    .orderBy('updatedAt');
+  const { documents, hasMore } = await reader.listItems('tasks', query, TASK_READ_LIMIT);
+  return {
+    documents: documents
+      .map((task) => ({
+        ...task,
+        completedAt: toInstant(task.fieldEditedAt.status ?? task.createdAt),
+      }))
+      .filter(({ completedAt }) => completedAt >= window.startAt && completedAt < window.endAt),
+    hasMore,
+  };
+}
+
 /** Resolves to the open tasks due from `startDate` to before `endDate`. Either bound can be null. */
-export async function listTasks(context, { member, reader, localTime }, { startDate, endDate }) {
-  let query = queryReadable(context, member, 'tasks').where('status', 'in', OPEN_STATUSES);
+export async function listTasks(context, request, { startDate, endDate }) {
+  const { reader, localTime } = request;
+  let query = queryOpenTasks(context, request);
   query = query.where('dueAt', '>=', startDate ? addDays(startDate, -1) : '');
   if (endDate) query = query.where('dueAt', '<', addDays(endDate, 1));
   const { documents, hasMore } = await reader.listItems(
@@ -57,34 +96,36 @@ export async function listTasks(context, { member, reader, localTime }, { startD
   return { documents: documents.filter(isDueInPeriod), hasMore };
 }
 
-export function listUndatedTasks(context, { member, reader }) {
-  const query = queryReadable(context, member, 'tasks')
-    .where('status', 'in', OPEN_STATUSES)
-    .where('dueAt', '==', null);
-  return reader.listItems('tasks', query, TASK_READ_LIMIT);
+export function listUndatedTasks(context, request) {
+  const query = queryOpenTasks(context, request).where('dueAt', '==', null);
+  return request.reader.listItems('tasks', query, TASK_READ_LIMIT);
 }
 
-/** Resolves to the open tasks of the project or tag called `name`, or to null if there is neither. */
-export async function listNamedTasks(context, { member, reader }, name) {
-  const openTasks = queryReadable(context, member, 'tasks').where('status', 'in', OPEN_STATUSES);
-  const projects = await reader.listItems(
-    'projects',
-    queryReadable(context, member, 'projects'),
-    PROJECT_READ_LIMIT,
-  );
-  const project = projects.documents.find(
+export const listProjects = (context, { member, reader }) =>
+  reader.listItems('projects', queryReadable(context, member, 'projects'), PROJECT_READ_LIMIT);
+
+/** Resolves to the open tasks of the project called `name`, or to null if there is none. */
+export async function listProjectTasks(context, request, name) {
+  const project = (await listProjects(context, request)).documents.find(
     (candidate) => listNameWords(listWords(candidate.name)).join(' ') === name,
   );
-  if (project)
-    return reader.listItems(
-      'tasks',
-      openTasks.where('projectId', '==', project.id),
-      TASK_READ_LIMIT,
-    );
+  if (!project && !INBOX_NAMES.includes(name)) return null;
+  const query = queryOpenTasks(context, request).where(
+    'projectId',
+    '==',
+    project?.id ?? INBOX_PROJECT_ID,
+  );
+  return request.reader.listItems('tasks', query, TASK_READ_LIMIT);
+}
+
+/** Resolves to the open tasks with the tag `name`, or to null if there are none. */
+export async function listTaggedTasks(context, request, name) {
   // Firestore compares tags by case.
   const spellings = [name, name[0].toUpperCase() + name.slice(1), name.toUpperCase()];
-  const query = openTasks.where('tags', 'array-contains-any', [...new Set(spellings)]);
-  const taggedTasks = await reader.listItems('tasks', query, TASK_READ_LIMIT);
+  const query = queryOpenTasks(context, request).where('tags', 'array-contains-any', [
+    ...new Set(spellings),
+  ]);
+  const taggedTasks = await request.reader.listItems('tasks', query, TASK_READ_LIMIT);
   return taggedTasks.documents.length > 0 ? taggedTasks : null;
 }
 
