@@ -9,6 +9,7 @@ LOCATION:Calle de Alcalá 20
 DESCRIPTION:Materiales\\, plazos y precios
 DTSTART;TZID=Europe/Lisbon:20300115T100000
 DURATION:PT1H
+RRULE:FREQ=WEEKLY
 ORGANIZER;CN=Ana Muñoz:mailto:ana@supplier.example
 ATTENDEE;CN=Jon Larrea:mailto:jon@example.com
 END:VEVENT

@@ -8,6 +8,8 @@ export const SCENES = {
       await capture('results');
       await fillField(t('search.placeholder'), localize('"break clause"', 'clausula'));
       await capture('phrase');
+      await fillField(t('search.placeholder'), localize('office', 'oficina'));
+      await capture('project');
       await fillField(t('search.placeholder'), 'zeppelin');
       await capture('no-match');
     },
