@@ -105,6 +105,10 @@ const INVITATION_INPUTS = {
     'unreadable_invitation',
     () => createEmail('text/html', '<div>'.repeat(3 * MIB)),
   ],
+  'an email of 31,000 HTML tags': [
+    'unreadable_invitation',
+    () => createEmail('text/html', '<br>'.repeat(31_000)),
+  ],
   'an email attached to itself 1,000 times': [
     'unreadable_invitation',
     () => {

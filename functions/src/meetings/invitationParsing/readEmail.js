@@ -1,13 +1,13 @@
 import { convert as convertHtmlToText } from 'html-to-text';
 import { simpleParser } from 'mailparser';
-import { sumBy } from '../../../domain/sums.js';
 
 /** Bounds the work for one file, since each attached message is parsed again. */
 const MAX_MESSAGE_COUNT = 20;
 /** Parsing takes memory for each line. A file of 20 MB in Base64 has 280,000. */
 const MAX_LINE_COUNT = 500_000;
-/** Conversion time grows with the square of the nesting depth. */
 const MAX_HTML_LENGTH = 500_000;
+/** Conversion time grows with the square of the nesting depth. */
+const MAX_HTML_TAG_COUNT = 30_000;
 
 const CARRIAGE_RETURN = 0x0d;
 const LINE_FEED = 0x0a;
@@ -77,8 +77,9 @@ function getUnconvertedHtml({ text = '', html, textConversionError }) {
 
 function getBodyText(messages) {
   const htmlTexts = messages.map(getUnconvertedHtml);
-  if (sumBy(htmlTexts, (html) => html.length) > MAX_HTML_LENGTH)
-    throw new Error(`HTML length exceeds ${MAX_HTML_LENGTH}`);
+  const allHtml = htmlTexts.join('');
+  if (allHtml.length > MAX_HTML_LENGTH || allHtml.split('<').length - 1 > MAX_HTML_TAG_COUNT)
+    throw new Error(`HTML exceeds ${MAX_HTML_LENGTH} characters or ${MAX_HTML_TAG_COUNT} tags`);
   return messages
     .flatMap(({ text = '' }, index) => [
       text.trim(),
