@@ -7,6 +7,8 @@ const addDefaults = (documentKey, document) => ({
   ...document,
 });
 
+const markAsDeleted = (document) => document && { ...document, isDeleted: true };
+
 /**
  * Holds the server's version of each document. The visible version is that one with the pending
  * writes applied, so a refused write rolls back by leaving the outbox.
@@ -19,9 +21,9 @@ export function createDocumentCache({ cacheStorage, outbox, onChange }) {
   const getServerDocument = (documentKey) => serverDocuments.get(documentKey) ?? null;
   const hasPendingWrites = (documentKey) => outbox.getEntries(documentKey).length > 0;
 
-  function getVisibleDocument(documentKey) {
+  /** Returns the server's version with the writes of `entries` applied. */
+  function applyEntries(documentKey, entries) {
     let document = getServerDocument(documentKey);
-    const entries = outbox.getEntries(documentKey);
     // The listener can deliver a write before its transaction is acknowledged.
     const appliedCount = entries.findIndex((entry) => entry.id === document?.lastEntryId) + 1;
     for (const entry of entries.slice(appliedCount)) {
@@ -32,6 +34,9 @@ export function createDocumentCache({ cacheStorage, outbox, onChange }) {
     }
     return document;
   }
+
+  const getVisibleDocument = (documentKey) =>
+    applyEntries(documentKey, outbox.getEntries(documentKey));
 
   function publishDocuments(documentKeys) {
     if (documentKeys.length === 0) return;
@@ -54,6 +59,13 @@ export function createDocumentCache({ cacheStorage, outbox, onChange }) {
       deletionTimes.get(documentKey) ?? 0,
     );
     return syncedAt > knownSyncedAt;
+  }
+
+  /** Returns the version that pending writes build on: the server's, or that of a pending creation. */
+  function getRestorableDocument(documentKey) {
+    const [firstEntry] = outbox.getEntries(documentKey);
+    if (!firstEntry) return null;
+    return getServerDocument(documentKey) ?? applyEntries(documentKey, [firstEntry]);
   }
 
   function storeAndPublish(pairs) {
@@ -98,15 +110,10 @@ export function createDocumentCache({ cacheStorage, outbox, onChange }) {
       const pairs = [];
       for (const { syncedAt, ...tombstone } of tombstones) {
         const documentKey = getDocumentKey(tombstone);
-        const document = getServerDocument(documentKey);
         if (!isNewer(documentKey, syncedAt)) continue;
         deletionTimes.set(documentKey, syncedAt);
-        pairs.push([
-          documentKey,
-          document && hasPendingWrites(documentKey)
-            ? { ...document, syncedAt, isDeleted: true }
-            : null,
-        ]);
+        const document = getRestorableDocument(documentKey);
+        pairs.push([documentKey, markAsDeleted(document && { ...document, syncedAt })]);
       }
       storeAndPublish(pairs);
     },
@@ -114,22 +121,28 @@ export function createDocumentCache({ cacheStorage, outbox, onChange }) {
     /**
      * Stores what a transaction committed, unless the listener has delivered something newer than
      * what the transaction read. `documentsBefore` holds the cached versions from when it started.
+     * A document that was deleted elsewhere is marked as for a tombstone, with `entries` applied.
      */
-    receiveCommit(committedDocuments, documentsBefore) {
+    receiveCommit(committedDocuments, documentsBefore, entries) {
       const pairs = [...committedDocuments].filter(([documentKey, document]) => {
         const cachedDocument = getServerDocument(documentKey);
         if (
           cachedDocument?.syncedAt === document?.syncedAt &&
           cachedDocument?.lastEntryId === document?.lastEntryId
         ) {
-          return cachedDocument?.isDeleted === true;
+          return !cachedDocument || cachedDocument.isDeleted === true;
         }
         return (
           cachedDocument === documentsBefore.get(documentKey) ||
           cachedDocument?.syncedAt <= document?.syncedAt
         );
       });
-      storeDocuments(pairs);
+      storeDocuments(
+        pairs.map(([documentKey, document]) => [
+          documentKey,
+          document ?? markAsDeleted(applyEntries(documentKey, entries)),
+        ]),
+      );
     },
 
     /** Stores the server's version of edited documents, which an eviction can have removed. */

@@ -26,7 +26,7 @@ export function createReplayer({ outbox, cache, remote, serverClock, listener })
     });
     // A stopped engine leaves storage alone. The receipt makes the next replay skip these entries.
     if (!isRunning) return;
-    cache.receiveCommit(documents, cachedDocuments);
+    cache.receiveCommit(documents, cachedDocuments, entries);
     outbox.acknowledge(entries);
     cache.releaseDocuments([...documents.keys()]);
     if (conflicts.length > 0) listener.onConflicts(conflicts);
