@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { MINUTE_MS } from '../../functions/domain/durations';
 import { selectNow } from '../store/device/deviceSlice';
 import { refreshDeviceTime } from '../store/device/thunks';
-import { startApp } from '../store/session/sessionThunks';
+import { retryConnection, startApp } from '../store/session/sessionThunks';
 import { useAppStateChange } from './useAppStateChange';
 
 /** Runs the session while mounted, and keeps the store's time current to the minute. */
@@ -23,5 +23,8 @@ export function useAppLifecycle() {
     return () => clearTimeout(timer);
   }, [dispatch, now]);
 
-  useAppStateChange(() => dispatch(refreshDeviceTime()));
+  useAppStateChange((isActive) => {
+    dispatch(refreshDeviceTime());
+    if (isActive) dispatch(retryConnection());
+  });
 }

@@ -1,5 +1,7 @@
 import { COLLECTION_NAMES } from '../../../functions/domain/collectionRegistry';
+import { MINUTE_MS, SECOND_MS } from '../../../functions/domain/durations';
 import { getRetryDelay } from '../../utils/getRetryDelay';
+import { addResponseTimeout } from './addResponseTimeout';
 import { buildWrites } from './buildWrites';
 import { createCacheStorage } from './createCacheStorage';
 import { createDocumentCache } from './createDocumentCache';
@@ -9,6 +11,10 @@ import { createReplayer } from './createReplayer';
 import { createServerClock } from './createServerClock';
 import { getDocumentKey, listDocumentKeys } from './documentKeys';
 import { startPull } from './startPull';
+
+/** The timeout doubles after each failure, so that a large read completes on a slow link. */
+const getResponseTimeout = (failureCount) =>
+  Math.min(20 * SECOND_MS * 2 ** failureCount, 30 * MINUTE_MS);
 
 /**
  * Keeps one member's documents on the device and in sync with Firestore. `listener` receives:
@@ -35,15 +41,22 @@ export function createSyncEngine({ memberStorage, remote, deviceClock, streamId,
   let cursors;
   let isLoaded = false;
   let isOnline = false;
+  let isReachable = true;
   let isStopped = false;
   let stopPull = null;
   let reconnectTimer = null;
   let pullFailureCount = 0;
 
+  function setReachable(isNowReachable) {
+    isReachable = isNowReachable;
+    listener.onReachability(isReachable);
+  }
+
   function handlePullFailure() {
     stopPull();
+    remote.setNetworkEnabled(false);
     pullFailureCount += 1;
-    listener.onReachability(false);
+    setReachable(false);
     reconnectTimer = setTimeout(updateConnection, getRetryDelay(pullFailureCount));
   }
 
@@ -58,9 +71,9 @@ export function createSyncEngine({ memberStorage, remote, deviceClock, streamId,
       cache,
       cacheStorage,
       cursors,
-      remote,
+      remote: addResponseTimeout(remote, getResponseTimeout(pullFailureCount)),
       serverClock,
-      listener,
+      listener: { ...listener, onReachability: setReachable },
       onFailure: handlePullFailure,
     });
     replayer.start();
@@ -102,6 +115,14 @@ export function createSyncEngine({ memberStorage, remote, deviceClock, streamId,
       if (isNowOnline === isOnline) return;
       isOnline = isNowOnline;
       pullFailureCount = 0;
+      updateConnection();
+    },
+
+    /** Connects again now if the server is unreachable. The SDK's own backoff lasts up to 90 s. */
+    retryConnection() {
+      if (isReachable) return;
+      pullFailureCount = 0;
+      remote.setNetworkEnabled(false);
       updateConnection();
     },
 

@@ -42,6 +42,11 @@ export const openSession =
     await engine.start().catch(() => dispatch(storageFailed()));
   };
 
+export const retryConnection =
+  () =>
+  (dispatch, getState, { sync }) =>
+    sync.engine?.retryConnection();
+
 const handleAuthChange = (uid) => (dispatch, getState) => {
   const state = getState();
   if (uid === null && selectSessionStatus(state) === 'starting') dispatch(sessionClosed());
