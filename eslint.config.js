@@ -56,14 +56,16 @@ module.exports = defineConfig([
   expoConfig,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
+    // `import/named` checks the project's own modules: it cannot read many packages' exports.
+    settings: { 'import/ignore': ['node_modules', '\\.json$'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       // These rules cannot follow package `exports`. Metro, Node and knip resolve every import.
       'import/no-unresolved': 'off',
       'import/namespace': 'off',
-      'import/named': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/named': 'error',
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'no-shadow': 'error',
