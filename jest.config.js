@@ -34,6 +34,9 @@ const GESTURE_HANDLER_SOURCES = {
 /** Tests that render components run on the iOS and Android presets. All others run in Node. */
 const APP_TEST_DIRECTORIES = ['tests/acceptance', 'tests/screens', 'src/components', 'src/hooks'];
 
+/** Tests of the store and the sync engine use the Firestore client of a phone. */
+const SYNC_TEST_DIRECTORIES = ['tests/sync', 'tests/compatibility'];
+
 const commonOptions = {
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist', '<rootDir>/dev/dist'],
 };
@@ -45,7 +48,9 @@ const nodeProject = {
   testPathIgnorePatterns: [
     '/node_modules/',
     '<rootDir>/tests/integration/',
-    ...APP_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
+    ...[...SYNC_TEST_DIRECTORIES, ...APP_TEST_DIRECTORIES].map(
+      (directory) => `<rootDir>/${directory}/`,
+    ),
   ],
   transform: {
     '\\.m?js$': [
@@ -63,13 +68,24 @@ const nodeProject = {
   transformIgnorePatterns: [`/node_modules/(?!.*\\.mjs$)`],
 };
 
+const syncProject = {
+  ...commonOptions,
+  displayName: 'sync',
+  testMatch: SYNC_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
+  testEnvironment: '<rootDir>/tests/support/sync/SyncEnvironment.cjs',
+  resolver: '<rootDir>/tests/support/sync/resolveModule.cjs',
+  setupFilesAfterEnv: ['<rootDir>/tests/support/sync/setup.js'],
+  transform: nodeProject.transform,
+  transformIgnorePatterns: [`/node_modules/(?!.*\\.(mjs|rn\\.js)$)`],
+};
+
 function createAppProject(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
     ...commonOptions,
     displayName: platform,
-    testEnvironment: '<rootDir>/tests/support/app/NetworkEnvironment.js',
+    testEnvironment: '<rootDir>/tests/support/app/AppEnvironment.js',
     testMatch: APP_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
@@ -82,7 +98,7 @@ function createAppProject(platform) {
 }
 
 module.exports = {
-  projects: [nodeProject, createAppProject('ios'), createAppProject('android')],
+  projects: [nodeProject, syncProject, createAppProject('ios'), createAppProject('android')],
   testTimeout: 120_000,
   maxWorkers: Math.max(availableParallelism() - 1, 2),
   workerIdleMemoryLimit: '1500MB',

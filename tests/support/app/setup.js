@@ -42,7 +42,7 @@ function fetchAsCaller(url, options = {}) {
 for (const [name, value] of Object.entries({ fetch: fetchAsCaller, Headers, Request, Response })) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
-globalThis.XMLHttpRequest = require('./StreamingXMLHttpRequest');
+globalThis.XMLHttpRequest = require('../StreamingXMLHttpRequest');
 
 configure({ asyncUtilTimeout: 45_000 });
 

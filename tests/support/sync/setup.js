@@ -1,0 +1,3 @@
+import StreamingXMLHttpRequest from '../StreamingXMLHttpRequest';
+
+globalThis.XMLHttpRequest = StreamingXMLHttpRequest;
