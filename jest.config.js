@@ -34,8 +34,11 @@ const GESTURE_HANDLER_SOURCES = {
 /** Tests that render components run on the iOS and Android presets. All others run in Node. */
 const APP_TEST_DIRECTORIES = ['tests/acceptance', 'tests/screens', 'src/components', 'src/hooks'];
 
-/** Tests of the store and the sync engine use the Firestore client of a phone. */
-const SYNC_TEST_DIRECTORIES = ['tests/sync', 'tests/compatibility'];
+/**
+ * These tests use the Firestore client of a phone. The fault test cannot: the emulator keeps the
+ * listeners of every closed WebChannel, and runs out of memory in a long run.
+ */
+const SYNC_TEST_PATTERN = '/tests/(sync/(?!faults)|compatibility/).*\\.test\\.js$';
 
 const commonOptions = {
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist', '<rootDir>/dev/dist'],
@@ -48,9 +51,8 @@ const nodeProject = {
   testPathIgnorePatterns: [
     '/node_modules/',
     '<rootDir>/tests/integration/',
-    ...[...SYNC_TEST_DIRECTORIES, ...APP_TEST_DIRECTORIES].map(
-      (directory) => `<rootDir>/${directory}/`,
-    ),
+    SYNC_TEST_PATTERN,
+    ...APP_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/`),
   ],
   transform: {
     '\\.m?js$': [
@@ -71,7 +73,7 @@ const nodeProject = {
 const syncProject = {
   ...commonOptions,
   displayName: 'sync',
-  testMatch: SYNC_TEST_DIRECTORIES.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
+  testRegex: SYNC_TEST_PATTERN,
   testEnvironment: '<rootDir>/tests/support/sync/SyncEnvironment.cjs',
   resolver: '<rootDir>/tests/support/sync/resolveModule.cjs',
   setupFilesAfterEnv: ['<rootDir>/tests/support/sync/setup.js'],

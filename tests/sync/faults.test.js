@@ -2,8 +2,6 @@
  * Three devices perform random operations under faults. Each typed line holds a unique token, and
  * the model tracks the tokens that no member has knowingly removed.
  * PAUTA_FAULT_OPERATIONS and PAUTA_FAULT_SEED select a longer or a different run.
- * It uses Firestore's Node client: the emulator keeps the listeners of every closed WebChannel, and
- * runs out of memory in a long run.
  */
 import { listTypedTexts } from '../../functions/domain/sync/listTypedTexts';
 import { selectRefusedEntries } from '../../src/store/sync/syncSlice';
