@@ -176,6 +176,16 @@ test('a forwarded email and a forwarded invitation lose their prefixes', async (
   expect([draft.title, invitation.title]).toEqual(['Kickoff', 'Kickoff']);
 });
 
+test.each([
+  ['characters', `<p style="${'margin:0;'.repeat(100)}"></p>`.repeat(1000)],
+  ['tags', '<span></span>'.repeat(20_000)],
+])('an HTML thread over the limit of %s keeps its start', async (_, quotedHtml) => {
+  const html = `<p>Monday at 9</p>${quotedHtml}<p>First message</p>`;
+  expect(
+    await previewFile(`Subject: Plan\r\nContent-Type: text/html\r\n\r\n${html}`, 'mail.eml'),
+  ).toEqual({ draft: { title: 'Plan', agendaMd: 'Monday at 9' }, isTruncated: true });
+});
+
 describe('a repeating invitation', () => {
   // The server's clock stands at Wednesday 2027-01-13.
   const SERIES = { DTSTART: '20261005T090000Z', RRULE: 'FREQ=WEEKLY' };
@@ -197,6 +207,19 @@ describe('a repeating invitation', () => {
 
   test('is cancelled by the CANCEL of that occurrence', async () => {
     await importFile(buildIcs({ method: 'CANCEL', 'RECURRENCE-ID': '20270118T090000Z' }));
+    expect(await listSchedules()).toEqual([`${NEXT_START} cancelled`]);
+  });
+
+  test('keeps an occurrence that has ended when the series is cancelled', async () => {
+    server.advanceClock(7 * DAY_MS);
+    const { outcome } = await previewFile(
+      buildIcs({ ...SERIES, method: 'CANCEL', STATUS: 'CANCELLED', SEQUENCE: 2 }),
+    );
+    expect(outcome).toBe('unmatched');
+  });
+
+  test('is cancelled with its series', async () => {
+    await importFile(buildIcs({ ...SERIES, method: 'CANCEL', STATUS: 'CANCELLED', SEQUENCE: 2 }));
     expect(await listSchedules()).toEqual([`${NEXT_START} cancelled`]);
   });
 

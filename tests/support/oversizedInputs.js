@@ -98,19 +98,15 @@ const INVITATION_INPUTS = {
     () => toUpload('a.ics', 'BEGIN:VALARM\n'.repeat(MIB)),
   ],
   'an email of 6 million lines': [
-    'unreadable_invitation',
+    'email_too_long',
     () => createEmail('text/plain', 'a \n'.repeat(6 * MIB)),
   ],
   'an email of 3 million nested HTML elements': [
     'unreadable_invitation',
     () => createEmail('text/html', '<div>'.repeat(3 * MIB)),
   ],
-  'an email of 31,000 HTML tags': [
-    'unreadable_invitation',
-    () => createEmail('text/html', '<br>'.repeat(31_000)),
-  ],
   'an email attached to itself 1,000 times': [
-    'unreadable_invitation',
+    'email_too_long',
     () => {
       const header = 'Content-Type: message/rfc822\nContent-Disposition: attachment\n\n';
       return toUpload('a.eml', `${header.repeat(1000)}Subject: Plan\n\nText`);

@@ -43,9 +43,12 @@ function getIcsUid({ uid, title, start }) {
 }
 
 /** Returns `{ draft, isTruncated }`, where `draft` holds `title` and `agendaMd`. */
-export function normalizeDraft({ title, body }, member) {
+export function normalizeDraft({ title, body, isTruncated: isBodyTruncated }, member) {
   const { texts, isTruncated } = normalizeTexts({ title, description: body }, member.locale);
-  return { draft: { title: texts.title, agendaMd: texts.agendaMd }, isTruncated };
+  return {
+    draft: { title: texts.title, agendaMd: texts.agendaMd },
+    isTruncated: isTruncated || isBodyTruncated,
+  };
 }
 
 /** Returns `{ invitation, isTruncated }`; see `importedInvitationSchema`. */

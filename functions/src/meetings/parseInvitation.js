@@ -12,8 +12,8 @@ function isCalendarFile(buffer, fileName) {
 async function parseFile(buffer, { fileName, ...options }) {
   if (isCalendarFile(buffer, fileName)) return readInvitation({ content: buffer }, options);
   const { readEmail } = await import('./invitationParsing/readEmail.js');
-  const { calendarParts, title, body } = await readEmail(buffer);
-  if (calendarParts.length === 0) return { draft: true, title, body };
+  const { calendarParts, ...draftFields } = await readEmail(buffer);
+  if (calendarParts.length === 0) return { draft: true, ...draftFields };
 
   // Mailers attach the same invitation in several forms. The first readable one is the meeting.
   const errors = [];
@@ -29,10 +29,10 @@ async function parseFile(buffer, { fileName, ...options }) {
 
 /**
  * Reads an .ics or .eml file. Returns the result of `readInvitation`, or `{ draft: true, title,
- * body }` for an email with no calendar part. Floating times are read in `timeZone`. Without
- * `nowMs`, a series gives its first occurrence.
+ * body, isTruncated }` for an email with no calendar part. Floating times are read in `timeZone`.
+ * Without `nowMs`, a series gives its first occurrence.
  *
- * Throws an error whose `code` is `file_too_large` or `unreadable_invitation`.
+ * Throws an error whose `code` is `file_too_large`, `email_too_long` or `unreadable_invitation`.
  */
 export async function parseInvitation(buffer, { fileName, timeZone, nowMs = 0 }) {
   if (buffer.length > MAX_INVITATION_FILE_BYTE_COUNT) {
@@ -44,6 +44,7 @@ export async function parseInvitation(buffer, { fileName, timeZone, nowMs = 0 })
   try {
     return await parseFile(buffer, { fileName, timeZone, nowMs });
   } catch (error) {
+    if (error.code === 'email_too_long') throw error;
     throw createCalendarError('unreadable_invitation', `Invalid invitation: ${error.message}`);
   }
 }

@@ -145,7 +145,12 @@ describe('.eml', () => {
     const htmlPart = buildPart('text/html; charset=utf-8', `<h1>Agenda</h1><p>${paragraph}</p>`);
     expect(
       await parseFile('a.eml', joinLines('Subject: =?utf-8?Q?Reuni=C3=B3n?=', htmlPart)),
-    ).toEqual({ draft: true, title: 'Reunión', body: `Agenda\n\n${paragraph}` });
+    ).toEqual({
+      draft: true,
+      title: 'Reunión',
+      body: `Agenda\n\n${paragraph}`,
+      isTruncated: false,
+    });
   });
 
   test('a draft keeps a plain part and an HTML part with a large inline image', async () => {
@@ -168,6 +173,7 @@ describe('.eml', () => {
       draft: true,
       title: 'Fwd: Budget',
       body: 'See below\n\nMonday at 9',
+      isTruncated: false,
     });
   });
 

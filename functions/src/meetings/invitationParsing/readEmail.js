@@ -1,5 +1,6 @@
 import { convert as convertHtmlToText } from 'html-to-text';
 import { simpleParser } from 'mailparser';
+import { createCalendarError } from '../../icalendar/limits.js';
 
 /** Bounds the work for one file, since each attached message is parsed again. */
 const MAX_MESSAGE_COUNT = 20;
@@ -58,7 +59,7 @@ function assertLineCount(buffer) {
     offset = buffer.indexOf(LINE_FEED, offset + 1);
     if (offset === -1) return;
   }
-  throw new Error(`Line count exceeds ${MAX_LINE_COUNT}`);
+  throw createCalendarError('email_too_long', `Line count exceeds ${MAX_LINE_COUNT}`);
 }
 
 /** A byte order mark or an empty line before the first header would hide the headers. */
@@ -75,23 +76,31 @@ function getUnconvertedHtml({ text = '', html, textConversionError }) {
   return isUnconverted ? html.replace(/;base64,[\w+/=]+/g, '') : '';
 }
 
-function getBodyText(messages) {
+/** Returns the start of `html` that fits in `share`, from 0 to 1, of the HTML limits. */
+const truncateHtml = (html, share) =>
+  html
+    .slice(0, MAX_HTML_LENGTH * share)
+    .split('<', MAX_HTML_TAG_COUNT * share + 1)
+    .join('<');
+
+/** Returns `{ body, isTruncated }`. The newest message of a thread is at the start, which is kept. */
+function readBody(messages) {
   const htmlTexts = messages.map(getUnconvertedHtml);
-  const allHtml = htmlTexts.join('');
-  if (allHtml.length > MAX_HTML_LENGTH || allHtml.split('<').length - 1 > MAX_HTML_TAG_COUNT)
-    throw new Error(`HTML exceeds ${MAX_HTML_LENGTH} characters or ${MAX_HTML_TAG_COUNT} tags`);
-  return messages
+  const share = 1 / (htmlTexts.filter(Boolean).length || 1);
+  const keptHtmlTexts = htmlTexts.map((html) => truncateHtml(html, share));
+  const body = messages
     .flatMap(({ text = '' }, index) => [
       text.trim(),
-      convertHtmlToText(htmlTexts[index], HTML_TO_TEXT_OPTIONS).trim(),
+      convertHtmlToText(keptHtmlTexts[index], HTML_TO_TEXT_OPTIONS).trim(),
     ])
     .filter(Boolean)
     .join('\n\n');
+  return { body, isTruncated: keptHtmlTexts.some((html, index) => html !== htmlTexts[index]) };
 }
 
 /**
  * Returns the `calendarParts` of the email in `buffer` and of the messages attached to it, outermost
- * first, each as `{ content, charset }`. With none, the result also has `title` and `body`.
+ * first, each as `{ content, charset }`. With none, the result also has `title`, `body` and `isTruncated`.
  */
 export async function readEmail(buffer) {
   const messages = [await parseMessage(buffer)];
@@ -99,7 +108,7 @@ export async function readEmail(buffer) {
   for (const { attachments } of messages) {
     for (const { content } of attachments.filter(isMessagePart)) {
       if (messages.length === MAX_MESSAGE_COUNT) {
-        throw new Error(`Message count exceeds ${MAX_MESSAGE_COUNT}`);
+        throw createCalendarError('email_too_long', `Message count exceeds ${MAX_MESSAGE_COUNT}`);
       }
       messages.push(await parseMessage(content));
     }
@@ -113,5 +122,5 @@ export async function readEmail(buffer) {
     }));
   if (calendarParts.length > 0) return { calendarParts };
   const title = messages.map(({ subject }) => subject?.trim()).find(Boolean) ?? null;
-  return { calendarParts, title, body: getBodyText(messages) };
+  return { calendarParts, title, ...readBody(messages) };
 }

@@ -59,7 +59,8 @@ function selectOccurrence(master, events, options) {
   const overrides = events.filter(
     ({ uid, recurrenceId, start }) => uid === master.uid && recurrenceId && start,
   );
-  return findNextOccurrence({ master, overrides }, options);
+  // A cancelled series needs its next occurrence too, so that it cancels no meeting that has ended.
+  return findNextOccurrence({ master: { ...master, isCancelled: false }, overrides }, options);
 }
 
 /**

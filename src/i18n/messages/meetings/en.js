@@ -11,6 +11,8 @@ export const englishMeetingMessages = {
     too_many_attendees: 'A meeting can have %{count} attendees at most.',
     assignee_unavailable: 'Only a colleague who is invited to the meeting can get this task.',
     unreadable_invitation: 'Could not read invitation',
+    email_too_long:
+      'That email has too many lines or attached messages. Import only the message with the invitation, or its .ics file.',
     invitation_too_large: 'That file is over 20 MB. Choose a smaller one.',
   },
   meetings: {

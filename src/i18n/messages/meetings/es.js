@@ -11,6 +11,8 @@ export const spanishMeetingMessages = {
     too_many_attendees: 'Una reunión puede tener %{count} asistentes como máximo.',
     assignee_unavailable: 'Solo puede recibir esta tarea un compañero invitado a la reunión.',
     unreadable_invitation: 'No se ha podido leer la invitación',
+    email_too_long:
+      'El correo tiene demasiadas líneas o demasiados mensajes adjuntos. Importa solo el mensaje de la invitación o su archivo .ics.',
     invitation_too_large: 'El archivo ocupa más de 20 MB. Elige uno más pequeño.',
   },
   meetings: {
