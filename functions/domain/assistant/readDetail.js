@@ -69,13 +69,18 @@ const FIELD_PATTERNS = Object.entries({
 }).flatMap(([field, sources]) => sources.map((source) => [field, new RegExp(`^${source}$`)]));
 
 /** Words that say what kind of item is meant, and so need not be in its name. */
-const KIND_WORDS = createWordSet(
-  'minutes acta project proyecto board tablero next proxima proximo',
-);
+const KIND_WORDS = createWordSet('minutes acta project proyecto next proxima proximo');
+/** These are kind words only for a project. In "board meeting", the word is the name. */
+const BOARD_WORDS = createWordSet('board tablero');
 
 /** Returns the words of folded `words` that identify an item. */
 export const listNameWords = (words) =>
   words.filter((word) => ![STOP_WORDS, CALENDAR_NOUNS, KIND_WORDS].some((set) => set.has(word)));
+
+export const listProjectNameWords = (words) =>
+  listNameWords(words).filter((word) => !BOARD_WORDS.has(word));
+
+export const isTaskListField = (field) => ['tasks', 'project'].includes(field);
 
 const MEETING_FIELDS = [
   'time',
@@ -89,12 +94,14 @@ const MEETING_FIELDS = [
 ];
 const POSITION_PATTERN =
   /^(?:(?:to|at|in|a|en|my|our|the|mi|la|nuestra) )*(?:(next|proxima|siguiente)|last|latest|ultima) (?:meeting|reunion)\b/;
+const PRESENT_TENSE_PATTERN =
+  /\b(?:is|s|do|does|will|es|sera|tengo|tenemos|empieza|vienen?|van?)\b/;
 const LAST_MET_PATTERN =
   /^(?:when did (?:i|we) last (?:meet|see)|cuando (?:me reuni|nos reunimos)(?: por ultima vez)? con) (.+?)(?: por ultima vez)?$/;
 
 /**
  * Reads a question about one field of a named item, from its folded `text`. Returns
- * `{ field, subject, position, hasCalendarNoun }` or null. `position` is `next` or
+ * `{ field, subject, position, isPast, hasCalendarNoun }` or null. `position` is `next` or
  * `last` for such a meeting, or null. Only those and `ownActionItems` can have an empty `subject`.
  */
 export function readDetail(question) {
@@ -107,12 +114,15 @@ export function readDetail(question) {
   // The schedule answers when the next meeting is.
   if (field === 'time' && position === 'next') return null;
   const words = (position ? name.replace(POSITION_PATTERN, '') : name).split(' ').filter(Boolean);
-  const subject = listNameWords(words).join(' ');
+  const subject = (isTaskListField(field) ? listProjectNameWords : listNameWords)(words).join(' ');
+  // "My last meeting with him" is about someone in the conversation.
+  if (!subject && words.some((word) => ['with', 'con'].includes(word))) return null;
   if (!subject && !position && field !== 'ownActionItems') return null;
   return {
     field,
     subject,
     position,
+    isPast: !PRESENT_TENSE_PATTERN.test(text),
     hasCalendarNoun: words.some((word) => CALENDAR_NOUNS.has(word)),
   };
 }

@@ -2,7 +2,7 @@ import { toLocalDateTime } from '../dates.js';
 import { createWordSet } from '../text/createWordSet.js';
 import { listWords } from '../text/listWords.js';
 import { isUnsupportedCommand, readCommand } from './readCommand.js';
-import { readDetail } from './readDetail.js';
+import { isTaskListField, readDetail } from './readDetail.js';
 import { readListName } from './readListName.js';
 import { readPeriod } from './readPeriod.js';
 import { CONTINUATION_PATTERN, readSchedule } from './readSchedule.js';
@@ -51,17 +51,20 @@ function readSummary(text, period) {
   return isOutcome ? { type: 'summary', collection: source, period, isLatest, subject } : null;
 }
 
-/** Only a list of tasks takes a period or a filter. In any other question those words can be part of a title. */
+/**
+ * Only a list of tasks takes a filter, and only that or the next or last meeting takes a period. In
+ * any other question those words can be part of a title.
+ */
 function readPeriodDetail(text, remainderText, period) {
   const taskText = remainderText.replace(/\b(?:this|esta|este) /, '');
   const { remainder, ...filters } = readTaskFilters(taskText);
   const [taskDetail, filteredDetail] = [taskText, remainder].map(readDetail);
-  const isTaskList = (detail) => ['tasks', 'project'].includes(detail?.field);
   // A filter word inside the name belongs to the name.
   const isFiltered = filteredDetail?.field === 'tasks' && !/\btasks\b/.test(filteredDetail.subject);
   if (isFiltered && !filters.isCompleted)
     return { ...filters, detail: { ...filteredDetail, period } };
-  if (isTaskList(taskDetail)) return { detail: { ...taskDetail, period } };
+  if (isTaskListField(taskDetail?.field) || taskDetail?.position)
+    return { detail: { ...taskDetail, period } };
   const detail = readDetail(text);
   return { detail: detail && { ...detail, period: null } };
 }

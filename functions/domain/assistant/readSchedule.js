@@ -64,6 +64,14 @@ const getDaysUpTo = (today, dayCount) => ({
   endDate: addDays(today, 1),
 });
 
+/** It has no subject and no filter, because every item of the period takes time. */
+const buildFreeTimeSchedule = (period) => ({
+  ...EMPTY_SCHEDULE,
+  scope: 'calendar',
+  period,
+  isFreeTime: true,
+});
+
 /** Reads the set phrases that have no word for a task or for the calendar. */
 function readIdiom(text, { period, today }) {
   if (!period && WHAT_IS_NEXT_PATTERN.test(text)) return { ...EMPTY_SCHEDULE, isNextOnly: true };
@@ -87,10 +95,7 @@ function readWording(text, { period, today, previousIntent }) {
   // "When is Jon free?" is about a calendar that the member cannot see.
   const isFreeTime = FREE_TIME_PATTERN.test(head);
   if (isFreeTime && !(OWN_TIME_PATTERN.test(head) && words.every(isKnown))) return null;
-  if (isFreeTime) {
-    const freePeriod = period ?? getDaysUpTo(today, 1);
-    return { ...EMPTY_SCHEDULE, scope: 'calendar', period: freePeriod, isFreeTime };
-  }
+  if (isFreeTime) return buildFreeTimeSchedule(period ?? getDaysUpTo(today, 1));
 
   const asksForTasks = hasWord(TASK_WORDS) || /\b(to do|(que|por) hacer)\b/.test(head);
   const asksForCalendar = hasWord(CALENDAR_WORDS);
@@ -102,6 +107,8 @@ function readWording(text, { period, today, previousIntent }) {
   const inherited =
     previousIntent?.type === 'schedule' && CONTINUATION_PATTERN.test(text) ? previousIntent : {};
   const isPeriodOnly = !asksForTasks && !asksForCalendar;
+  if (isPeriodOnly && inherited.isFreeTime)
+    return buildFreeTimeSchedule(period ?? inherited.period);
   const namedScope = asksForTasks ? 'tasks' : 'calendar';
   return {
     ...EMPTY_SCHEDULE,
@@ -114,7 +121,6 @@ function readWording(text, { period, today, previousIntent }) {
       (filters.isCompleted ? getDaysUpTo(today, RECENT_DAY_COUNT) : null),
     isOverdueOnly: !period && filters.isOverdueOnly,
     isCompleted: filters.isCompleted || Boolean(isPeriodOnly && inherited.isCompleted),
-    isFreeTime: Boolean(isPeriodOnly && inherited.isFreeTime),
     isNextOnly,
     subject: [...words, ...listWords(personText)].filter((word) => !isKnown(word)).join(' '),
   };

@@ -20,14 +20,15 @@ async function listOpenActionItems(context, request, isIncluded) {
   const entries = (await listRecentMeetings(context, request))
     .flatMap((meeting) => listActionItems(meeting).map((item) => ({ meeting, item })))
     .filter(({ item }, index, all) => all.findIndex((entry) => entry.item.id === item.id) === index)
-    .filter((entry) => !entry.item.isDone && isIncluded(entry))
-    .slice(0, MAX_STATEMENT_COUNT);
+    .filter((entry) => !entry.item.isDone && isIncluded(entry));
   const tasks = await Promise.all(
     entries.map(({ meeting, item }) =>
       request.reader.getItem({ collection: 'tasks', id: getActionItemTaskId(meeting, item) }),
     ),
   );
-  return entries.filter((_, index) => tasks[index]?.status !== 'done');
+  return entries
+    .filter((_, index) => tasks[index]?.status !== 'done')
+    .slice(0, MAX_STATEMENT_COUNT);
 }
 
 export async function answerOwnActionItems(context, request) {

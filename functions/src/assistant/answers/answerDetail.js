@@ -5,20 +5,14 @@ import { parseParagraphs } from '../../../domain/assistant/parseParagraphs.js';
 import { listNameWords } from '../../../domain/assistant/readDetail.js';
 import { listTerms } from '../../../domain/assistant/terms.js';
 import { createWindow } from '../../../domain/calendar/occurrences.js';
-import { addDays, isDateOnly, toLocalDateTime } from '../../../domain/dates.js';
+import { addDays, toLocalDateTime } from '../../../domain/dates.js';
 import { listActionItems, listAgreements } from '../../../domain/meetings/entries.js';
 import { listAttendees, listParticipants } from '../../../domain/meetings/participants.js';
 import { canSign } from '../../../domain/meetings/status.js';
 import { listWords } from '../../../domain/text/listWords.js';
-import { NEXT_ITEM_DAY_COUNT } from './answerSchedule.js';
 import { buildFieldAnswer } from './buildAnswer.js';
-import {
-  hasSubject,
-  listCalendar,
-  listMeetings,
-  listRecentMeetings,
-  listSourceEventsByTerm,
-} from './listSchedule.js';
+import { findByPosition } from './findByPosition.js';
+import { listMeetings, listRecentMeetings, listSourceEventsByTerm } from './listSchedule.js';
 
 const UPCOMING_DAY_COUNT = 366;
 const MAX_AGENDA_PARAGRAPH_COUNT = 20;
@@ -101,30 +95,6 @@ function selectNearest(sources, isUpcoming, localTime) {
     ? (datedSources.find(({ date }) => date >= localTime.today) ?? datedSources.at(-1))
     : (datedSources.findLast(({ date }) => date <= localTime.today) ?? datedSources[0]);
   return nearest?.source;
-}
-
-/** Resolves to the source of "my next meeting", which can be an event, or of "my last meeting". */
-async function findByPosition(context, request) {
-  const { position, subject } = request.intent.detail;
-  const { now, today, timeZone } = request.localTime;
-  const isNext = position === 'next';
-  const lists = isNext
-    ? await listCalendar(
-        context,
-        request,
-        createWindow(today, addDays(today, NEXT_ITEM_DAY_COUNT), timeZone),
-      )
-    : { meetings: { documents: await listRecentMeetings(context, request) } };
-  const sources = Object.entries(lists)
-    .flatMap(([collection, { documents }]) =>
-      documents.map((document) => ({ collection, document })),
-    )
-    .filter(
-      ({ collection, document }) => collection === 'meetings' || !isDateOnly(document.startAt),
-    )
-    .filter(({ document }) => hasSubject(document, subject) && document.startAt >= now === isNext)
-    .sort((first, second) => first.document.startAt.localeCompare(second.document.startAt));
-  return sources.at(isNext ? 0 : -1);
 }
 
 /**

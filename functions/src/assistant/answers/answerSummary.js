@@ -1,7 +1,7 @@
 import { buildChunks } from '../../../domain/assistant/buildChunks.js';
 import { getChunkText } from '../../../domain/assistant/getChunkText.js';
 import { scoreText } from '../../../domain/assistant/rankChunks.js';
-import { listNameWords } from '../../../domain/assistant/readDetail.js';
+import { listProjectNameWords } from '../../../domain/assistant/readDetail.js';
 import { summarizeChunks } from '../../../domain/assistant/summarizeChunks.js';
 import { createWindow } from '../../../domain/calendar/occurrences.js';
 import { toInstant } from '../../../domain/dates.js';
@@ -101,7 +101,7 @@ async function summarizeTarget(reader, { collection, document }) {
 /** Resolves to the open tasks of the project that the request names, or to null. */
 function summarizeProject(context, request) {
   const { collection, subject } = request.intent;
-  const name = listNameWords(subject.split(' ')).join(' ');
+  const name = listProjectNameWords(subject.split(' ')).join(' ');
   if (collection || !name) return null;
   const intent = { detail: { field: 'project', subject: name, period: null } };
   return answerNamedTasks(context, { ...request, intent });

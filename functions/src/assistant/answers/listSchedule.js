@@ -1,5 +1,5 @@
 /** Reads what a member has in a `createWindow` result, from the items themselves. */
-import { listNameWords } from '../../../domain/assistant/readDetail.js';
+import { listProjectNameWords } from '../../../domain/assistant/readDetail.js';
 import { listTerms } from '../../../domain/assistant/terms.js';
 import {
   createWindow,
@@ -21,7 +21,7 @@ const NAMED_EVENT_READ_LIMIT = 30;
 const PROJECT_READ_LIMIT = 60;
 const RECENT_MEETING_COUNT = 30;
 
-/** The Inbox has no document. These are its names, as `listNameWords` returns them. */
+/** The Inbox has no document. These are its names, as `listProjectNameWords` returns them. */
 const INBOX_NAMES = ['inbox', 'bandeja', 'bandeja entrada'];
 
 const OPEN_STATUSES = TASK_STATUSES.filter((status) => status !== 'done');
@@ -33,6 +33,9 @@ export function hasSubject(document, subject) {
   const terms = listTerms([document.title, ...(document.tags ?? []), ...names].join(' '));
   return listTerms(subject).every((term) => terms.includes(term));
 }
+
+export const isAttending = (meeting, member) =>
+  findAttendee(meeting, member.id)?.response !== 'declined';
 
 /** Dates and instants compare as strings, so the bounds have a margin of one day for any time zone. */
 const queryNearWindow = (query, { startDate, endDate }) =>
@@ -107,7 +110,7 @@ export const listProjects = (context, { member, reader }) =>
 /** Resolves to the open tasks of the project called `name`, or to null if there is none. */
 export async function listProjectTasks(context, request, name) {
   const project = (await listProjects(context, request)).documents.find(
-    (candidate) => listNameWords(listWords(candidate.name)).join(' ') === name,
+    (candidate) => listProjectNameWords(listWords(candidate.name)).join(' ') === name,
   );
   if (!project && !INBOX_NAMES.includes(name)) return null;
   const query = queryOpenTasks(context, request).where(
@@ -187,10 +190,11 @@ export async function listCalendar(context, request, window) {
         (meeting.icsUid === event.externalUid && meeting.startAt === event.startAt) ||
         meeting.sourceEventKey === getSourceEventKey(event, event),
     );
-  const isAttending = (meeting) =>
-    findAttendee(meeting, request.member.id)?.response !== 'declined';
   return {
-    meetings: { ...meetings, documents: meetings.documents.filter(isAttending) },
+    meetings: {
+      ...meetings,
+      documents: meetings.documents.filter((meeting) => isAttending(meeting, request.member)),
+    },
     events: { ...events, documents: events.documents.filter((event) => !isMeetingCopy(event)) },
   };
 }

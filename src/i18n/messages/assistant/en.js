@@ -35,7 +35,7 @@ export const englishAssistantMessages = {
       help: 'Ask me about your notes, tasks, meetings and recordings, or for a summary. I can also propose a task or a meeting: try “Create task call supplier tomorrow”.',
       thanks: 'You’re welcome.',
       no_action_items: 'You have no open action items in your recent meetings.',
-      no_meeting: 'I found no such meeting.',
+      no_meeting: 'I found no such meeting among your recent and upcoming ones. Try Search.',
       no_missing_signatures: 'These minutes are not waiting for any signature.',
       unsupported_command:
         'I can create tasks and meetings, but I can’t create anything else or change what you have. Use + on Home to add it, or open the item to change it.',

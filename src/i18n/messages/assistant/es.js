@@ -35,7 +35,8 @@ export const spanishAssistantMessages = {
       help: 'Pregúntame por tus notas, tareas, reuniones y grabaciones, o pídeme un resumen. También puedo proponer una tarea o una reunión: prueba con «Crea la tarea llamar al proveedor mañana».',
       thanks: 'De nada.',
       no_action_items: 'No tienes acciones pendientes en tus últimas reuniones.',
-      no_meeting: 'No he encontrado esa reunión.',
+      no_meeting:
+        'No he encontrado esa reunión entre las recientes y las próximas. Prueba a buscarla.',
       no_missing_signatures: 'Esta acta no está pendiente de ninguna firma.',
       unsupported_command:
         'Puedo crear tareas y reuniones, pero no otras cosas, ni cambiar lo que ya tienes. Usa + en Inicio para añadirlo, o abre el elemento para cambiarlo.',
