@@ -69,6 +69,7 @@ describe('a meeting in quick add', () => {
 
 describe('an action item', () => {
   const TEXT = 'Send the #legal draft by 2099-01-16';
+  const TEXT_WITH_TWO_DATES = 'Send the draft by Friday and sign it on Monday';
 
   async function openActionItems(fields) {
     await addDraft(marta, fields);
@@ -76,10 +77,10 @@ describe('an action item', () => {
     await app.openTab('Actions');
   }
 
-  async function typeActionItem() {
+  async function typeActionItem(text = TEXT) {
     await openActionItems();
     await app.pressText('Add action item');
-    await app.fillField('Action item', TEXT);
+    await app.fillField('Action item', text);
   }
 
   test('takes its due date from its text', async () => {
@@ -97,14 +98,23 @@ describe('an action item', () => {
     await expectEntries('actionItems', [{ text: TEXT, dueAt: null }]);
   });
 
-  test('keeps its saved text and date when it is edited', async () => {
-    const item = { text: TEXT, dueAt: '2099-02-01', assigneeId: null, isDone: false, position: 0 };
-    await openActionItems({ actionItems: { first: item } });
-    await app.pressText(TEXT);
-    await app.pressText('Edit');
-    await app.fillField('Action item', `Jon: ${TEXT}`);
+  test('takes no date from its text once the date is cleared', async () => {
+    await typeActionItem(TEXT_WITH_TWO_DATES);
+    await app.pressText('Remove the date');
     await app.pressText('Save');
 
-    await expectEntries('actionItems', [{ text: `Jon: ${TEXT}`, dueAt: '2099-02-01' }]);
+    await expectEntries('actionItems', [{ text: TEXT_WITH_TWO_DATES, dueAt: null }]);
+  });
+
+  test('keeps its saved text and date when it is edited', async () => {
+    const text = TEXT_WITH_TWO_DATES;
+    const item = { text, dueAt: '2099-02-01', assigneeId: null, isDone: false, position: 0 };
+    await openActionItems({ actionItems: { first: item } });
+    await app.pressText(text);
+    await app.pressText('Edit');
+    await app.fillField('Action item', `Jon: ${text}`);
+    await app.pressText('Save');
+
+    await expectEntries('actionItems', [{ text: `Jon: ${text}`, dueAt: '2099-02-01' }]);
   });
 });

@@ -36,7 +36,7 @@ function ActionItemForm({ actionItem, participants, onSubmit, onClose, onDirtyCh
   const { field: dueField } = useController({ control, name: 'dueAt' });
   const { timeZone } = useDateFormat();
   const typedText = useWatch({ control, name: 'text' });
-  const { parsed, ignoreMatches } = useParsedText(
+  const { parsed, ignoreMatches, ignoreAllMatches } = useParsedText(
     typedText,
     parseActionText,
     ACTION_ITEM_MATCH_KINDS,
@@ -52,7 +52,7 @@ function ActionItemForm({ actionItem, participants, onSubmit, onClose, onDirtyCh
   });
 
   function changeDueDate(date) {
-    ignoreMatches(parsed.matches);
+    ignoreAllMatches();
     dueField.onChange(date);
   }
 
