@@ -54,10 +54,19 @@ export function createSyncEngine({ memberStorage, remote, deviceClock, streamId,
 
   function handlePullFailure() {
     stopPull();
-    remote.setNetworkEnabled(false);
     pullFailureCount += 1;
     setReachable(false);
-    reconnectTimer = setTimeout(updateConnection, getRetryDelay(pullFailureCount));
+    reconnectTimer = setTimeout(restartConnection, getRetryDelay(pullFailureCount));
+  }
+
+  function resetPullFailureCount() {
+    pullFailureCount = 0;
+  }
+
+  /** Disabling the network closes the SDK's stream and ends its backoff. */
+  function restartConnection() {
+    remote.setNetworkEnabled(false);
+    updateConnection();
   }
 
   function updateConnection() {
@@ -74,6 +83,7 @@ export function createSyncEngine({ memberStorage, remote, deviceClock, streamId,
       remote: addResponseTimeout(remote, getResponseTimeout(pullFailureCount)),
       serverClock,
       listener: { ...listener, onReachability: setReachable },
+      onCurrent: resetPullFailureCount,
       onFailure: handlePullFailure,
     });
     replayer.start();
@@ -114,16 +124,15 @@ export function createSyncEngine({ memberStorage, remote, deviceClock, streamId,
     setOnline(isNowOnline) {
       if (isNowOnline === isOnline) return;
       isOnline = isNowOnline;
-      pullFailureCount = 0;
+      resetPullFailureCount();
       updateConnection();
     },
 
     /** Connects again now if the server is unreachable. The SDK's own backoff lasts up to 90 s. */
     retryConnection() {
       if (isReachable) return;
-      pullFailureCount = 0;
-      remote.setNetworkEnabled(false);
-      updateConnection();
+      resetPullFailureCount();
+      restartConnection();
     },
 
     /** Applies `edits` at once and queues them as one entry. Returns its writes. */

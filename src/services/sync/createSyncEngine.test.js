@@ -87,6 +87,17 @@ test('the next connection gets a longer timeout, so that a slow link completes',
   expect(countConnections()).toBe(2);
 });
 
+test('a connection that catches up resets the failure count', async () => {
+  await jest.advanceTimersByTimeAsync(21 * SECOND_MS);
+  sendProfile({ isCurrent: true });
+  await jest.advanceTimersByTimeAsync(SECOND_MS);
+  remote.listenToProfile.mock.lastCall[1](new Error('The stream failed'));
+
+  await jest.advanceTimersByTimeAsync(43 * SECOND_MS);
+
+  expect(countConnections()).toBe(4);
+});
+
 test('retryConnection restarts the network while the server is unreachable', () => {
   sendProfile({ isCurrent: false });
 

@@ -16,6 +16,7 @@ const PULLED_COLLECTIONS = [...COLLECTION_NAMES.filter((name) => name !== 'profi
 /**
  * Reads the server's changes into `cache` for the length of one connection, and returns the
  * function that stops it. `cursors` is a Map by collection that outlives the connection.
+ * `onCurrent` is called once, when every collection has caught up with the server.
  */
 export function startPull({
   cache,
@@ -24,10 +25,12 @@ export function startPull({
   remote,
   serverClock,
   listener,
+  onCurrent,
   onFailure,
 }) {
   const unsubscribeFunctions = [];
   const connectionTime = serverClock.measure();
+  const outdatedCollections = new Set(PULLED_COLLECTIONS);
   let isStopped = false;
   let hasStartedCollections = false;
 
@@ -80,8 +83,9 @@ export function startPull({
         (newest, { syncedAt }) => Math.max(newest, syncedAt),
         newestSyncedAt,
       );
-      if (isCurrent)
-        advanceCursor(collection, Math.max(newestSyncedAt, (await connectionTime) ?? 0), true);
+      if (!isCurrent) return;
+      if (outdatedCollections.delete(collection) && outdatedCollections.size === 0) onCurrent();
+      advanceCursor(collection, Math.max(newestSyncedAt, (await connectionTime) ?? 0), true);
     }
     const source = { collection, profile, since: getCursor(collection).since };
     unsubscribeFunctions.push(remote.listenToChanges(source, handleChanges, handleFailure));
