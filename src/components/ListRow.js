@@ -7,6 +7,7 @@ import { Touchable } from './Touchable';
 /**
  * A row with an `icon` or a `leading` element, a title, a subtitle and a `trailing` element.
  * `startControl` and `endControl` hold controls of their own, outside the row's press target.
+ * With `isTitleAddress`, a long title keeps its domain and does not wrap inside a word.
  */
 export function ListRow({
   icon,
@@ -23,6 +24,7 @@ export function ListRow({
   titleLineCount = 2,
   subtitleLineCount = 2,
   titleStyle,
+  isTitleAddress = false,
   onPress,
   ...props
 }) {
@@ -44,7 +46,8 @@ export function ListRow({
           <Text
             variant={titleVariant}
             color={color}
-            numberOfLines={titleLineCount}
+            numberOfLines={isTitleAddress ? 1 : titleLineCount}
+            ellipsizeMode={isTitleAddress ? 'middle' : 'tail'}
             style={titleStyle}
           >
             {title}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { MIN_TOUCH_SIZE, RADIUS, SPACE } from '../constants/layout';
+import { mixColors } from '../utils/mixColors';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -9,7 +10,11 @@ export function SegmentedControl({ options, value, onChange, style }) {
   const { colors, dark } = useTheme();
   const selectedStyle = [
     styles.selected,
-    { backgroundColor: dark ? colors.background : colors.surface },
+    {
+      backgroundColor: dark
+        ? mixColors(colors.onSurface, colors.surfaceVariant, 0.15)
+        : colors.surface,
+    },
   ];
   return (
     <View

@@ -6,6 +6,13 @@ const blockQueries = (page) =>
     if (!route.request().postData()?.includes('structuredQuery')) await route.continue();
   });
 
+/** Runs in the page. Drops timers of 10 s or more, so that no pending read times out. */
+function disableLongTimers() {
+  const { setTimeout: startTimer } = window;
+  window.setTimeout = (callback, delayMs, ...callbackArguments) =>
+    delayMs >= 10_000 ? 0 : startTimer(callback, delayMs, ...callbackArguments);
+}
+
 export const SCENES = {
   firstLoad: {
     workspace: 'signedOut',
@@ -44,6 +51,7 @@ export const SCENES = {
       }
 
       await blockQueries(page);
+      await page.evaluate(disableLongTimers);
       await signIn(account.email);
       await captureSkeleton('home');
       await capturePushedScreen('due', pressText, 'common.seeAll');

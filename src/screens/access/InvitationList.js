@@ -26,7 +26,7 @@ export function InvitationList({ items }) {
     return {
       leading: <IconTile icon="email-outline" tone={isExpired ? 'warning' : 'primary'} />,
       title: email,
-      titleLineCount: 1,
+      isTitleAddress: true,
       subtitle: isExpired
         ? t('admin.expired')
         : t('admin.sentAt', { date: formatDateTime(sentAt) }),

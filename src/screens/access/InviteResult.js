@@ -34,7 +34,7 @@ export function InviteResult({ header, result: { invitedCount, skippedAddresses 
               <ListRow
                 key={email}
                 icon="email-off-outline"
-                titleLineCount={1}
+                isTitleAddress
                 title={email}
                 subtitle={t(`invite.skipped.${status}`)}
               />

@@ -39,6 +39,7 @@ export function MemberList({ items }) {
   const describeMember = (member) => ({
     leading: <Avatar name={getMemberName(member)} />,
     title: getMemberName(member),
+    isTitleAddress: !member.displayName,
     subtitle: member.displayName && member.email,
     subtitleLineCount: 1,
     trailing: renderBadge(t, member),

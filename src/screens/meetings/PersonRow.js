@@ -14,7 +14,7 @@ export function PersonRow({ person, detail, ...props }) {
       {...props}
       leading={<Avatar name={name} />}
       title={name}
-      titleLineCount={isAddressOnly ? 1 : undefined}
+      isTitleAddress={isAddressOnly}
       subtitle={detail ?? (isAddressOnly ? null : person.email)}
       subtitleLineCount={detail ? undefined : 1}
     />
