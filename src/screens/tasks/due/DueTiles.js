@@ -37,7 +37,12 @@ export function DueTiles() {
                 {isLoading && counts[listName] === 0 ? '–' : counts[listName]}
               </Text>
             </View>
-            <Text variant="labelMedium" color="onSurfaceVariant" numberOfLines={1}>
+            <Text
+              variant="labelMedium"
+              color="onSurfaceVariant"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
               {t(`due.lists.${listName}`)}
             </Text>
           </Touchable>
