@@ -7,12 +7,14 @@ const LEAD_LENGTH = 24;
 const SNIPPET_LENGTH = 160;
 
 const LINE_MARKUP_PATTERN = /^(?:[ \t>]|(?:#+|[-*+]|\d+[.)]|\[[ xX]\])(?=\s))+|^[-|: ]{3,}$/gm;
+const HEADING_LINK_PATTERN = /(\[\[[^[\]#|\n]+)#/g;
 const INLINE_MARKUP_PATTERN = /\*+|~~|`+|\[\[|\]\]/g;
 
 /** A line that ends with no punctuation, such as a list item, gets a separator. */
 const removeMarkup = (markdown) =>
   markdown
     .replace(LINE_MARKUP_PATTERN, '')
+    .replace(HEADING_LINK_PATTERN, '$1 › ')
     .replace(INLINE_MARKUP_PATTERN, '')
     .trim()
     .replace(/([^\s.,:;!?…|])[\s|]*\n/g, '$1 · ')
