@@ -42,7 +42,12 @@ function DictationBar({ dictation }) {
           ) : (
             <ActivityIndicator color={colors.primary} />
           )}
-          <Text aria-live="polite" numberOfLines={1} style={styles.statusText}>
+          <Text
+            aria-live="polite"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+            style={styles.statusText}
+          >
             {isRecording
               ? t('assistant.dictation.listening')
               : t('assistant.dictation.transcribing')}

@@ -63,6 +63,7 @@ describe('matching', () => {
     ['Ask ana@example.com', 'ana@example.com', 'Ask <ana@example.com>'],
     ['Cost $1 (v2)', '$1 (v2', 'Cost $<1> (<v2>)'],
     ['# Plan\n- [x] See [[Pricing]]', 'pricing', 'See <Pricing>'],
+    ['See [[Lease#Deposit]]', 'deposit', 'See Lease › <Deposit>'],
   ])('%j matches %s', (bodyMd, query, expectedSnippet) => {
     expect(getSnippet(bodyMd, query)).toBe(expectedSnippet);
   });

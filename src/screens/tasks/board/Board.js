@@ -73,6 +73,7 @@ export function Board({ columns, onAdd }) {
   return (
     <>
       <ColumnTabs
+        isLoading={isLoading}
         columns={columns}
         columnStride={layout.columnStride}
         scrollX={scrollX}

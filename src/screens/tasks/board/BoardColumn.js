@@ -86,7 +86,7 @@ export function BoardColumn({
           {statusLabel}
         </Text>
         <Text variant="bodySmall" color="onSurfaceVariant" style={styles.count}>
-          {tasks.length}
+          {isLoading ? null : tasks.length}
         </Text>
         <IconButton
           icon="plus"

@@ -11,7 +11,7 @@ import { clampColumnIndex } from './boardGeometry';
 const APPROXIMATE_TAB_WIDTH = 100;
 
 /** One chip per column, with its count. The selected one follows the board's `scrollX`. */
-export function ColumnTabs({ columns, columnStride, scrollX, onSelect }) {
+export function ColumnTabs({ columns, isLoading, columnStride, scrollX, onSelect }) {
   const { t } = useTranslation();
   const scrollRef = useRef(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -26,6 +26,11 @@ export function ColumnTabs({ columns, columnStride, scrollX, onSelect }) {
     scrollRef.current.scrollTo({ x: Math.max(selectedIndex - 1, 0) * APPROXIMATE_TAB_WIDTH });
   }, [selectedIndex]);
 
+  function formatLabel(status, tasks) {
+    const statusLabel = t(`tasks.statuses.${status}`);
+    return isLoading ? statusLabel : `${statusLabel} ${tasks.length}`;
+  }
+
   return (
     <ScrollView
       ref={scrollRef}
@@ -39,7 +44,7 @@ export function ColumnTabs({ columns, columnStride, scrollX, onSelect }) {
         <Chip
           key={status}
           role="tab"
-          label={`${t(`tasks.statuses.${status}`)} ${columns[index].length}`}
+          label={formatLabel(status, columns[index])}
           isSelected={index === selectedIndex}
           onPress={() => onSelect(index)}
         />
