@@ -4,7 +4,8 @@ import { SECOND_MS } from '../../../domain/durations.js';
 import { logFailure } from '../logFailure.js';
 import { getChunkOwnerId } from './references.js';
 
-const PAGE_SIZE = 32;
+const PAGE_SIZE = 256;
+const BATCH_SIZE = 32;
 
 /** Shorter than the job's interval, so that two runs rarely embed the same chunk. */
 const RUN_DURATION_MS = 45 * SECOND_MS;
@@ -38,6 +39,14 @@ async function embedSnapshots(modelClient, uid, snapshots) {
   }
 }
 
+/** A request to the model holds the text of one member. */
+async function embedBatch(modelClient, snapshots) {
+  for (const uid of new Set(snapshots.map(({ ref }) => getChunkOwnerId(ref)))) {
+    const memberSnapshots = snapshots.filter(({ ref }) => getChunkOwnerId(ref) === uid);
+    await embedSnapshots(modelClient, uid, memberSnapshots);
+  }
+}
+
 /**
  * Embeds the chunks of `chunkQuery` that have no vector from the configured model: new chunks, and
  * all of them after a change of model. Chunks that fail are tried again by the next run.
@@ -57,10 +66,8 @@ export async function embedChunks(
 
   while (clock.now() < deadline) {
     const { docs } = await pageQuery.get();
-    for (const uid of new Set(docs.map(({ ref }) => getChunkOwnerId(ref)))) {
-      const snapshots = docs.filter(({ ref }) => getChunkOwnerId(ref) === uid);
-      await embedSnapshots(modelClient, uid, snapshots);
-    }
+    for (let start = 0; start < docs.length && clock.now() < deadline; start += BATCH_SIZE)
+      await embedBatch(modelClient, docs.slice(start, start + BATCH_SIZE));
     if (docs.length < PAGE_SIZE) return;
     pageQuery = pageQuery.startAfter(docs.at(-1));
   }
