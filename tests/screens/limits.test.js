@@ -5,6 +5,8 @@ import { addTask, openBoard } from '../support/app/board';
 import { launchSignedIn, server } from '../support/app/launchApp';
 import { addDraft, openMeeting } from '../support/app/meetings';
 import { addNote, pressInPreview } from '../support/app/notes';
+import { addReadyVoiceNote } from '../support/app/voice';
+import { buildTranscriptionReply, scriptModelReplies } from '../support/models';
 
 const createList = (length, createItem) => Array.from({ length }, (_, index) => createItem(index));
 
@@ -47,12 +49,33 @@ test('a quick-add phrase', async () => {
   expect(app.getByRole('button', { name: 'Add' })).toBeDisabled();
 });
 
+test('the search field accepts 200 characters', async () => {
+  const app = await launchSignedIn(member);
+
+  await app.pressLabel('Search');
+
+  expect(await app.findByLabelText('Search everything')).toHaveProp('maxLength', 200);
+});
+
 test('a message to the assistant', async () => {
   const app = await launchSignedIn(member);
   await app.pressText('Ask about your work');
 
   expect(await typeOverLimit(app, 'Ask or dictate', 2000)).toBe(2001);
   expect(app.getByLabelText('Send')).toBeDisabled();
+});
+
+test('a dictation ends at 60 seconds and keeps its text', async () => {
+  await scriptModelReplies(member.uid, 'transcription', [buildTranscriptionReply('Call Jon')]);
+  const app = await launchSignedIn(member);
+  await app.pressText('Ask about your work');
+  await app.pressLabel('Dictate');
+  await app.findByText('Listening…');
+
+  app.device.microphone.speak(60);
+
+  expect(await app.findByDisplayValue(/^Call Jon/)).toBeTruthy();
+  expect(app.device.microphone.isRecording).toBe(false);
 });
 
 test('the title of a note', async () => {
@@ -84,6 +107,20 @@ test('the agreements of a meeting', async () => {
   await app.openTab(/^Agreements/);
 
   expect(await app.findByText('This list is full: it holds 100 at most.')).toBeTruthy();
+});
+
+test('proposals that a meeting has no room for', async () => {
+  const agreements = createList(100, (position) => ({ text: 'Agreed', position }));
+  const meetingId = await addDraft(member, { agreements: { ...agreements } });
+  await addReadyVoiceNote(member, { meetingId, texts: ['We agreed on payment at 45 days.'] });
+  const app = await launchSignedIn(member);
+  await openMeeting(app);
+  await app.pressText('Review 1 proposal');
+
+  await app.pressText('Add 1 to the meeting');
+
+  expect(await app.findByText(/^That’s more than this meeting can hold/)).toBeTruthy();
+  expect(app.getByText('We agreed on payment at 45 days.')).toBeTruthy();
 });
 
 test('the addresses of an invitation', async () => {
